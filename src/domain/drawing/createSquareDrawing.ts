@@ -1,0 +1,118 @@
+import { addOffset, getRectangleCorners, rotatePoint, type Point, type Size } from '../geometry';
+import { formatLength } from '../length/formatLength';
+import { MM_PER_INCH, type LengthFormat } from '../length/units';
+import { BOARD_WIDTH_MM } from '../stair/materials';
+import type { Stair } from '../stair/types';
+import { drawDimensions } from './dimensions';
+import type { Drawing, Shape } from './drawing';
+import { createLabelLayout } from './labelLayout';
+import { fitProjection, getBounds } from './projection';
+
+// A standard framing square: a 24 × 2 in blade and a 16 × 1 1/2 in tongue.
+const BLADE = { lengthMm: 609.6, widthMm: 50.8 };
+const TONGUE = { lengthMm: 406.4, widthMm: 38.1 };
+const GRADUATION_LENGTH_MM = 12;
+const MARGIN = 10;
+
+/** Draws the square on the board, to scale. The top edge of the board is at y = 0. */
+export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: Size): Drawing {
+  const { goingMm } = stair.input;
+  const heel = { x: 0, y: stair.throatMm - BOARD_WIDTH_MM };
+  const toBoardPoint = (alongBladeMm: number, alongTongueMm: number) => {
+    const offset = rotatePoint({ x: -alongBladeMm, y: alongTongueMm }, -stair.pitchDeg);
+    return addOffset(heel, offset.x, offset.y);
+  };
+  const square = [
+    toBoardPoint(0, 0),
+    toBoardPoint(BLADE.lengthMm, 0),
+    toBoardPoint(BLADE.lengthMm, BLADE.widthMm),
+    toBoardPoint(TONGUE.widthMm, BLADE.widthMm),
+    toBoardPoint(TONGUE.widthMm, TONGUE.lengthMm),
+    toBoardPoint(0, TONGUE.lengthMm),
+  ];
+  const bladeMark = toBoardPoint(goingMm, 0);
+  const tongueMark = toBoardPoint(0, stair.riserMm);
+  const boardBottom = { x: 0, y: -BOARD_WIDTH_MM };
+
+  const { project } = fitProjection(getBounds([...square, boardBottom]), {
+    x: MARGIN,
+    y: MARGIN,
+    width: frame.width - 2 * MARGIN,
+    height: frame.height - 2 * MARGIN,
+  });
+  const getNotch = (stepOffset: number) =>
+    [bladeMark, heel, tongueMark].map((point) =>
+      project(addOffset(point, stepOffset * stair.stepDiagonalMm, 0)),
+    );
+  const board = getRectangleCorners(
+    -2,
+    project(bladeMark).y,
+    frame.width + 2,
+    project(boardBottom).y,
+  );
+  const graduations = listGraduations(format, toBoardPoint).map((line) => line.map(project));
+
+  const layout = createLabelLayout(frame, [], [[bladeMark, heel, tongueMark].map(project)]);
+  const toText = (valueMm: number) => formatLength(valueMm, format);
+  const dimensionShapes = drawDimensions(
+    [
+      {
+        helpKey: 'blade',
+        text: `Blade ${toText(goingMm)}`,
+        kind: 'edge',
+        start: project(bladeMark),
+        end: project(heel),
+        labelOffset: { x: -14, y: 16 },
+      },
+      {
+        helpKey: 'tongue',
+        text: `Tongue ${toText(stair.riserMm)}`,
+        kind: 'edge',
+        start: project(heel),
+        end: project(tongueMark),
+        labelOffset: { x: 18, y: 0 },
+      },
+      {
+        helpKey: 'throat',
+        text: `Throat ${toText(stair.throatMm)}`,
+        kind: 'line',
+        start: project(heel),
+        end: project(boardBottom),
+        labelOffset: { x: 12, y: 0 },
+      },
+    ],
+    layout,
+  );
+
+  const shapes: Shape[] = [
+    { style: 'stringer', polylines: [board] },
+    { style: 'waste', polylines: [-1, -2, -3, -4].map(getNotch) },
+    { style: 'pencilLine', polylines: [1, 2, 3, 4].map(getNotch) },
+    { style: 'square', polylines: [square.map(project)] },
+    { style: 'floorLine', polylines: graduations },
+    ...dimensionShapes,
+    {
+      style: 'markPoint',
+      polylines: [bladeMark, tongueMark].map((mark) => [
+        project(mark),
+        addOffset(project(mark), 0.01, 0),
+      ]),
+    },
+  ];
+  return { ...frame, shapes, labels: layout.labels };
+}
+
+function listGraduations(
+  format: LengthFormat,
+  toBoardPoint: (alongBladeMm: number, alongTongueMm: number) => Point,
+): Point[][] {
+  const stepMm = format.units === 'metric' ? 25 : MM_PER_INCH;
+  const lines: Point[][] = [];
+  for (let distanceMm = stepMm; distanceMm < BLADE.lengthMm - 1; distanceMm += stepMm) {
+    lines.push([toBoardPoint(distanceMm, 0), toBoardPoint(distanceMm, GRADUATION_LENGTH_MM)]);
+    if (distanceMm < TONGUE.lengthMm - 1) {
+      lines.push([toBoardPoint(0, distanceMm), toBoardPoint(GRADUATION_LENGTH_MM, distanceMm)]);
+    }
+  }
+  return lines;
+}

@@ -1,0 +1,80 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rectangle = Point & Size;
+
+export function getRectangleCorners(x1: number, y1: number, x2: number, y2: number): Point[] {
+  return [
+    { x: x1, y: y1 },
+    { x: x2, y: y1 },
+    { x: x2, y: y2 },
+    { x: x1, y: y2 },
+  ];
+}
+
+export function getMidpoint(start: Point, end: Point): Point {
+  return { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+}
+
+export function addOffset(point: Point, x: number, y: number): Point {
+  return { x: point.x + x, y: point.y + y };
+}
+
+/** Rotates about the origin, from the x axis toward the y axis. */
+export function rotatePoint({ x, y }: Point, angleDeg: number): Point {
+  const cosine = Math.cos((angleDeg * Math.PI) / 180);
+  const sine = Math.sin((angleDeg * Math.PI) / 180);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Keeps the part of `polygon` where the linear function `getSignedDistance` is not negative. */
+export function clipPolygon(
+  polygon: Point[],
+  getSignedDistance: (point: Point) => number,
+): Point[] {
+  const clipped: Point[] = [];
+  polygon.forEach((start, index) => {
+    const end = polygon[(index + 1) % polygon.length] ?? start;
+    const startDistance = getSignedDistance(start);
+    const endDistance = getSignedDistance(end);
+    if (startDistance >= 0) clipped.push(start);
+    if (startDistance * endDistance < 0) {
+      const ratio = startDistance / (startDistance - endDistance);
+      clipped.push(addOffset(start, (end.x - start.x) * ratio, (end.y - start.y) * ratio));
+    }
+  });
+  return clipped;
+}
+
+/** Separating-axis test for two convex polygons. */
+export function arePolygonsOverlapping(first: Point[], second: Point[]): boolean {
+  return !hasSeparatingEdge(first, second) && !hasSeparatingEdge(second, first);
+}
+
+function hasSeparatingEdge(polygon: Point[], other: Point[]): boolean {
+  return polygon.some((start, index) => {
+    const end = polygon[(index + 1) % polygon.length] ?? start;
+    const axis = { x: end.y - start.y, y: start.x - end.x };
+    const own = projectPolygon(polygon, axis);
+    const others = projectPolygon(other, axis);
+    return own.max < others.min || others.max < own.min;
+  });
+}
+
+function projectPolygon(polygon: Point[], axis: Point): { min: number; max: number } {
+  let min = Infinity;
+  let max = -Infinity;
+  for (const { x, y } of polygon) {
+    const distance = x * axis.x + y * axis.y;
+    min = Math.min(min, distance);
+    max = Math.max(max, distance);
+  }
+  return { min, max };
+}
