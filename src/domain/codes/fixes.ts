@@ -1,14 +1,15 @@
-import { formatLength, formatMinimum } from '../length/formatLength';
+import { formatLength } from '../length/formatLength';
 import { getGridStepMm, roundToGrid, type LengthFormat } from '../length/units';
 import { calculateProjectStair } from '../project/calculateProjectStair';
 import { LENGTH_FIELDS } from '../project/lengthFields';
 import type { Project } from '../project/project';
 import { recalculateRisers, setFieldValue, type ProjectEdit } from '../project/projectEdits';
 import { describeRisers } from '../report/cutRows';
+import { describePassingOpening } from '../report/siteOutcomes';
 import { calculateStair } from '../stair/calculateStair';
 import { getRunShortfallMm, isRuleFailing } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
-import { clampValue, isBelow, roundToInteger } from '../tolerance';
+import { clampValue, isBelow, isInRange, roundToInteger } from '../tolerance';
 import { BUILDING_CODES, type CheckRule } from './buildingCodes';
 import { getFailingRules, type Check } from './checks';
 import { listRuleLabels } from './describeCheck';
@@ -47,7 +48,7 @@ export function findRemedy(
     case 'width':
       return offerFix(project, stair, createLimitFix('widthMm', project, check, format));
     case 'headroom':
-      return { fix: null, note: describePassingOpening(stair, format) };
+      return findHeadroomRemedy(stair, check, format);
     case 'flightRise':
       return { fix: null, note: 'Split the rise into two flights with a landing between them.' };
   }
@@ -101,16 +102,10 @@ function findGoingRemedy(project: Project, stair: Stair, format: LengthFormat): 
   return offerFix(project, stair, createFieldFix('goingMm', goingMm, format));
 }
 
-function describePassingOpening(stair: Stair, format: LengthFormat): string | null {
-  const codeHeadroomMm = BUILDING_CODES[stair.input.codeId].limits.headroom.min;
-  if (stair.openingHeadroomMm === null || !isBelow(stair.openingHeadroomMm, codeHeadroomMm)) {
-    return null;
-  }
-  const headroom = formatMinimum(codeHeadroomMm, format);
-  if (stair.minOpeningLengthMm === null) {
-    return `The ceiling below the upper floor is lower than ${headroom}, so no opening length passes.`;
-  }
-  return `An opening of ${formatMinimum(stair.minOpeningLengthMm, format)} would give ${headroom} of headroom.`;
+function findHeadroomRemedy(stair: Stair, check: Check, format: LengthFormat): Remedy {
+  const isOpeningTooShort =
+    stair.openingHeadroomMm !== null && !isInRange(stair.openingHeadroomMm, check.min, check.max);
+  return { fix: null, note: isOpeningTooShort ? describePassingOpening(stair, format) : null };
 }
 
 function offerFix(project: Project, stair: Stair, fix: Fix): Remedy {

@@ -23,7 +23,11 @@ export interface PdfDocument {
 /** A longer name is set in smaller type, so that it takes at most two lines in any script. */
 const MAX_LARGE_TITLE_LENGTH = 20;
 
-const dateFormat = new Intl.DateTimeFormat('en', { year: 'numeric', month: 'long', day: 'numeric' });
+const dateFormat = new Intl.DateTimeFormat('en', {
+  year: 'numeric',
+  month: 'long',
+  day: 'numeric',
+});
 
 export function createPdfDocument(
   projectName: string,

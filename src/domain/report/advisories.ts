@@ -6,6 +6,8 @@ import { formatLength, formatMaximum, formatMinimum } from '../length/formatLeng
 import { MM_PER_FOOT, type LengthFormat } from '../length/units';
 import { getRunShortfallMm, hasStringer, isLandingRequired } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
+import { describeSiteConditions } from './describeSiteConditions';
+import { describeRunFit } from './siteOutcomes';
 import { isAbove, isBelow } from '../tolerance';
 
 export type AdvisoryKind = 'failure' | 'warning' | 'information' | 'handrail' | 'guard';
@@ -39,7 +41,7 @@ export function getFailureAdvisory(stair: Stair): Advisory | null {
 /** Lists what the user should know before cutting, other than failed checks. */
 export function listWarnings(stair: Stair, format: LengthFormat): Advisory[] {
   const code = BUILDING_CODES[stair.input.codeId];
-  const shortfallMm = getRunShortfallMm(stair);
+  const runFit = describeRunFit(stair, format);
   const warnings: Advisory[] = [];
 
   if (isLandingRequired(stair)) {
@@ -56,12 +58,8 @@ export function listWarnings(stair: Stair, format: LengthFormat): Advisory[] {
       text: `The notches leave ${formatMaximum(stair.throatMm, format)} of wood, and ${formatMinimum(code.throatMinMm, format)} is the usual minimum. Use a lower riser or a shorter going, or reinforce the stringers.`,
     });
   }
-  if (shortfallMm !== null) {
-    warnings.push({
-      kind: 'warning',
-      title: "It doesn't fit",
-      text: `The stair is ${formatMinimum(shortfallMm, format)} longer than the available run.`,
-    });
+  if (runFit !== null && getRunShortfallMm(stair) !== null) {
+    warnings.push({ kind: 'warning', title: "It doesn't fit", text: runFit });
   }
   return warnings;
 }
@@ -110,4 +108,9 @@ export function listLumberAdvisories(stair: Stair, format: LengthFormat): Adviso
     });
   }
   return advisories;
+}
+
+export function getSiteAdvisory(stair: Stair, format: LengthFormat): Advisory | null {
+  const text = describeSiteConditions(stair.input, format);
+  return text === null ? null : { kind: 'information', title: 'Site conditions', text };
 }

@@ -88,5 +88,5 @@ function createRow(helpKey: HelpKey, count: number, noun: string, detail: string
 /** Titles the drawing of the stringer lying on its board. */
 export function describeBoardLayout(stair: Stair, format: LengthFormat): string {
   const board = selectStockBoard(stair, format);
-  return `The stringer on its board · ${board?.name ?? EXCEEDS_STOCK}`;
+  return `On the board · ${board?.name ?? EXCEEDS_STOCK}`;
 }

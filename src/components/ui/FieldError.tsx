@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { toSpokenText } from '../../domain/length/measurementText';
+import { Icon } from './Icon';
+import { Prose } from './Prose';
+
+export function FieldError({ message }: { message: string }) {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(toSpokenText(message)), [message]);
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={17} color="fail" />
+      <Prose role="alert" variant="detail" color="fail" style={styles.message}>
+        {message}
+      </Prose>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6, paddingTop: 6 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { screenStyles } from '../../components/ui/Screen';
+import { useAppSize, useMeasuredSize } from '../../lib/layoutHooks';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../lib/theme';
+import { DiagramCard } from './diagram/DiagramCard';
+import { CodePicker } from './fields/CodePicker';
+import { PrimaryFields } from './fields/PrimaryFields';
+import { StairDetails } from './fields/StairDetails';
+import { FormScrollView, type RevealView } from './FormScrollView';
+import { ChecksSection, CutSheetSection } from './results/ResultSections';
+import { SiteConditions } from './site/SiteConditions';
+
+const MIN_TABLET_WIDTH = 700;
+const MAX_PHONE_DIAGRAM_HEIGHT = 260;
+const MIN_DIAGRAM_HEIGHT = 64;
+/** Left to the form when a keyboard is open: one field with its error message. */
+const MIN_FORM_HEIGHT = 150;
+
+/** On a phone the diagram stays above the scrolling form. On a tablet it stands beside it. */
+export function CalculatorBody() {
+  const appSize = useAppSize();
+  const { size, onLayout } = useMeasuredSize(appSize);
+  const revealRef = useRef<RevealView>(null);
+  const checksRef = useRef<View>(null);
+  const showChecks = () => revealRef.current?.(checksRef.current);
+
+  const isTablet = appSize.width >= MIN_TABLET_WIDTH;
+  const formWidth =
+    Math.min(isTablet ? appSize.width / 2 : appSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.margin;
+  const tabletPaneWidth = appSize.width / 2 - SPACING.margin;
+  const phoneDiagramHeight = Math.floor(
+    Math.min(MAX_PHONE_DIAGRAM_HEIGHT, appSize.height * 0.34, size.height - MIN_FORM_HEIGHT),
+  );
+
+  return (
+    <View onLayout={onLayout} style={[screenStyles.fill, isTablet && styles.tabletBody]}>
+      {isTablet && (
+        <View style={styles.tabletPane}>
+          <DiagramCard
+            width={tabletPaneWidth}
+            height={Math.round(Math.min(tabletPaneWidth, size.height * 0.65))}
+            onShowChecks={showChecks}
+          />
+          <ScrollView keyboardShouldPersistTaps="always">
+            <CutSheetSection width={tabletPaneWidth} />
+          </ScrollView>
+        </View>
+      )}
+      {!isTablet && phoneDiagramHeight >= MIN_DIAGRAM_HEIGHT && (
+        <DiagramCard width={formWidth} height={phoneDiagramHeight} onShowChecks={showChecks} />
+      )}
+      <FormScrollView ref={revealRef}>
+        <PrimaryFields width={formWidth} />
+        <CodePicker />
+        {!isTablet && <CutSheetSection width={formWidth} />}
+        <ChecksSection ref={checksRef} />
+        <StairDetails />
+        <SiteConditions />
+      </FormScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabletBody: { flexDirection: 'row' },
+  tabletPane: {
+    width: '50%',
+    gap: SPACING.betweenCards,
+    paddingLeft: SPACING.margin,
+    paddingVertical: SPACING.betweenCards,
+  },
+});

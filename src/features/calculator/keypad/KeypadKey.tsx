@@ -1,0 +1,70 @@
+import { AppText } from '../../../components/ui/AppText';
+import { Figure } from '../../../components/ui/Figure';
+import { Icon } from '../../../components/ui/Icon';
+import { Touchable } from '../../../components/ui/Touchable';
+import { createStyleHook, FIGURE_SIZES, RADII } from '../../../lib/theme';
+import type { KeyAction, KeyDefinition } from './keypadLayouts';
+
+interface KeypadKeyProps {
+  definition: KeyDefinition;
+  minHeight: number;
+  onPress: (action: KeyAction) => void;
+}
+
+/** Like the system keyboard's, these labels grow only as far as a key can hold them. */
+const MAX_FONT_SCALE = 1.25;
+
+const KEY_INSET = 3;
+
+export function KeypadKey({ definition, minHeight, onPress }: KeypadKeyProps) {
+  const styles = useStyles();
+  const { label, action, appearance, columnSpan = 1 } = definition;
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      onPress={() => onPress(action)}
+      style={[styles.key, styles[appearance], { flex: columnSpan, minHeight }]}
+    >
+      <KeyLabel {...definition} />
+    </Touchable>
+  );
+}
+
+function KeyLabel({ label, action, appearance }: KeyDefinition) {
+  if (action.type === 'backspace') return <Icon name="backspace-outline" size={24} />;
+  if (appearance === 'digit' || appearance === 'symbol') {
+    return (
+      <Figure
+        size={appearance === 'digit' ? FIGURE_SIZES.medium : FIGURE_SIZES.small}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {label}
+      </Figure>
+    );
+  }
+  const isPrimary = appearance === 'primary';
+  return (
+    <AppText
+      variant={isPrimary ? 'rowTitle' : 'body'}
+      color={isPrimary ? 'onAccent' : 'text'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {label}
+    </AppText>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  // The gap between keys is a border, so that it belongs to their targets.
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field + KEY_INSET,
+    borderWidth: KEY_INSET,
+    borderColor: palette.keypad,
+  },
+  digit: { backgroundColor: palette.digitKey },
+  symbol: { backgroundColor: palette.field },
+  word: { backgroundColor: palette.field },
+  primary: { backgroundColor: palette.accent },
+}));

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Prose } from '../../../components/ui/Prose';
+import { findRunRemedy } from '../../../domain/codes/fixes';
+import { describeOpening, describeRunFit } from '../../../domain/report/siteOutcomes';
+import { useDisplayedStair, useLengthFormat } from '../../../store/storeHooks';
+import { RemedyView } from '../results/RemedyView';
+
+export function OpeningOutcome() {
+  const stair = useDisplayedStair();
+  const format = useLengthFormat();
+  return <Outcome text={stair && describeOpening(stair, format)} />;
+}
+
+export function RunOutcome() {
+  const stair = useDisplayedStair();
+  const format = useLengthFormat();
+  const remedy = stair && findRunRemedy(stair, format);
+  return (
+    <View>
+      <Outcome text={stair && describeRunFit(stair, format)} />
+      {remedy && <RemedyView {...remedy} />}
+    </View>
+  );
+}
+
+function Outcome({ text }: { text: string | null }) {
+  if (text === null) return null;
+  return (
+    <Prose variant="detail" style={styles.outcome}>
+      {text}
+    </Prose>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { paddingBottom: 12 },
+});

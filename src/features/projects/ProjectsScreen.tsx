@@ -1,0 +1,73 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { DrawingView } from '../../components/shared/DrawingView';
+import { SaveFailureBanner } from '../../components/shared/SaveFailureBanner';
+import { Button } from '../../components/ui/Button';
+import { MessageView } from '../../components/ui/MessageView';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenTitle } from '../../components/ui/ScreenTitle';
+import { createPlaceholderDrawing } from '../../domain/drawing/createPlaceholderDrawing';
+import { useAppSize, useContentWidth } from '../../lib/layoutHooks';
+import { SPACING } from '../../lib/theme';
+import { useProjectList } from '../../store/storeHooks';
+import { BottomDialog } from './BottomDialog';
+import { ProjectList } from './ProjectList';
+import { ProjectMenu } from './ProjectMenu';
+import { ReadFailureNotice } from './ReadFailureNotice';
+import { RenameForm } from './RenameForm';
+import { useProjectCommands } from './useProjectCommands';
+
+const EMPTY_LIST_DRAWING = createPlaceholderDrawing({ width: 232, height: 132 });
+
+export function ProjectsScreen() {
+  const isEmpty = useProjectList((list) => list.summaries.length === 0);
+  useFocusEffect(useProjectList((list) => list.refreshList));
+  const { dialog, showMenu, closeDialog, createProject, openProject, runAction, renameProject } =
+    useProjectCommands();
+  const buttonMargin = (useAppSize().width - useContentWidth()) / 2;
+  const newProjectButton = (
+    <Button variant="capsule" icon="add" label="New project" onPress={createProject} />
+  );
+
+  return (
+    <Screen>
+      <ScreenTitle>Projects</ScreenTitle>
+      <SaveFailureBanner />
+      <ReadFailureNotice />
+      {isEmpty ? (
+        <MessageView
+          illustration={<DrawingView drawing={EMPTY_LIST_DRAWING} />}
+          title="No stairs yet"
+          text="Measure floor to floor. Stairmark works out every cut and checks it against your code."
+          action={newProjectButton}
+        />
+      ) : (
+        <>
+          <ProjectList onOpen={openProject} onShowMenu={showMenu} onAction={runAction} />
+          <View style={[styles.floatingButton, { right: buttonMargin }]}>{newProjectButton}</View>
+        </>
+      )}
+      {dialog && (
+        <BottomDialog onRequestClose={closeDialog} isClosedByScrim={dialog.kind === 'menu'}>
+          {dialog.kind === 'menu' ? (
+            <ProjectMenu
+              projectName={dialog.summary.name}
+              onAction={(name) => runAction(name, dialog.summary)}
+              onCancel={closeDialog}
+            />
+          ) : (
+            <RenameForm
+              projectName={dialog.summary.name}
+              onSave={(name) => renameProject(dialog.summary, name)}
+              onCancel={closeDialog}
+            />
+          )}
+        </BottomDialog>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  floatingButton: { position: 'absolute', bottom: SPACING.margin },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { TextField } from '../../components/ui/TextField';
+import { parseProjectName } from '../../domain/project/projectName';
+import { createStyleHook } from '../../lib/theme';
+
+interface RenameFormProps {
+  projectName: string;
+  onSave: (name: string) => void;
+  onCancel: () => void;
+}
+
+export function RenameForm({ projectName, onSave, onCancel }: RenameFormProps) {
+  const styles = useStyles();
+  const [text, setText] = useState(projectName);
+  const parsed = parseProjectName(text);
+  const saveName = () => parsed.ok && onSave(parsed.name);
+  return (
+    <>
+      <AppText role="heading" variant="headerTitle">
+        Rename project
+      </AppText>
+      <TextField
+        accessibilityLabel="Project name"
+        placeholder="Project name"
+        autoFocus
+        selectTextOnFocus
+        value={text}
+        error={parsed.ok ? null : parsed.message}
+        onChangeText={setText}
+        onSubmitEditing={saveName}
+        style={styles.input}
+      />
+      <View style={styles.buttons}>
+        <Button variant="plain" label="Cancel" onPress={onCancel} style={styles.button} />
+        <Button
+          variant="capsule"
+          label="Save"
+          disabled={!parsed.ok}
+          onPress={saveName}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  input: { backgroundColor: palette.surface },
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
+}));

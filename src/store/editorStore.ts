@@ -1,0 +1,71 @@
+import { createStore } from 'zustand';
+import {
+  activateField,
+  applyEdit,
+  enterText,
+  resetField,
+  showFailure,
+  type EditSession,
+  startSession,
+} from '../domain/input/editSession';
+import { calculateProjectStair } from '../domain/project/calculateProjectStair';
+import type { LengthFieldId } from '../domain/project/lengthFields';
+import type { Project } from '../domain/project/project';
+import type { ProjectEdit } from '../domain/project/projectEdits';
+import type { Stair } from '../domain/stair/types';
+import type { ProjectRepository } from '../services/storage/projectRepository';
+
+/** The typing pause after which incomplete text, such as `96 1/`, gets its error message. */
+export const FAILURE_DELAY_MS = 900;
+
+export interface EditorSlice {
+  session: EditSession;
+  /** Calculated from `session.displayedProject`. */
+  stair: Stair | null;
+  activateField(fieldId: LengthFieldId | null): void;
+  enterText(fieldId: LengthFieldId, text: string): void;
+  resetField(fieldId: LengthFieldId): void;
+  applyEdit(edit: ProjectEdit): void;
+}
+
+export type EditorStore = ReturnType<typeof createEditorStore>;
+
+/** Holds one open project. A project without a total rise opens with that field active. */
+export function createEditorStore(project: Project, repository: ProjectRepository) {
+  let failureTimer: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<EditorSlice>((set, get) => {
+    function setSession(session: EditSession) {
+      const previous = get();
+      if (session === previous.session) return;
+      if (session.project !== previous.session.project) {
+        repository.saveProject({ ...session.project, updatedAt: Date.now() });
+      }
+      const isRedrawn = session.displayedProject !== previous.session.displayedProject;
+      set({
+        session,
+        stair: isRedrawn ? calculateProjectStair(session.displayedProject) : previous.stair,
+      });
+    }
+
+    return {
+      session: activateField(
+        startSession(project),
+        project.totalRiseMm === null ? 'totalRiseMm' : null,
+      ),
+      stair: calculateProjectStair(project),
+
+      activateField: (fieldId) => setSession(activateField(get().session, fieldId)),
+
+      enterText(fieldId, text) {
+        setSession(enterText(get().session, fieldId, text));
+        clearTimeout(failureTimer);
+        failureTimer = setTimeout(() => setSession(showFailure(get().session)), FAILURE_DELAY_MS);
+      },
+
+      resetField: (fieldId) => setSession(resetField(get().session, fieldId)),
+
+      applyEdit: (edit) => setSession(applyEdit(get().session, edit)),
+    };
+  });
+}
