@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../src/App';
+import { applyUrlScenario } from './standIns/applyUrlScenario';
+import { imitatePhone } from './standIns/imitatePhone';
+import { previewServices } from './standIns/previewServices';
+
+imitatePhone();
+const services = applyUrlScenario(previewServices);
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,16 @@
+import type { DialogService } from '../../src/services/services';
+
+export const browserDialogs: DialogService = {
+  confirmDeletion(title, message) {
+    const dialog = document.querySelector('dialog')!;
+    dialog.querySelector('h2')!.textContent = title;
+    dialog.querySelector('p')!.textContent = message;
+    dialog.returnValue = '';
+    dialog.showModal();
+    return new Promise((resolve) => {
+      dialog.addEventListener('close', () => resolve(dialog.returnValue === 'delete'), {
+        once: true,
+      });
+    });
+  },
+};

@@ -1,0 +1,117 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Point } from '../src/domain/geometry';
+import type { Project } from '../src/domain/project/project';
+import { getProjectKey } from '../src/services/storage/storageKeys';
+
+// User actions on the preview, shared by the browser tests, the screenshots and the benchmark.
+
+const TOUCH_MOVE_COUNT = 12;
+const LONG_PRESS_MS = 750;
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, label: string): Locator {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+export function getProjectRow(page: Page, name: string): Locator {
+  return page.getByRole('button', { name: `${name}, ` });
+}
+
+export function getDiagram(page: Page): Locator {
+  return page.getByRole('img', { name: 'Stair diagram' });
+}
+
+export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  await getButton(page, name).tap();
+}
+
+export async function tapKeys(page: Page, ...labels: string[]): Promise<void> {
+  const keypad = page.getByRole('group', { name: 'Keypad' });
+  for (const label of labels) await getButton(keypad, label).tap();
+}
+
+/** Replaces the text of a field, and closes the keypad. */
+export async function enterLength(page: Page, label: string, text: string): Promise<void> {
+  await getField(page, label).fill(text);
+  await tapKeys(page, 'Done');
+}
+
+/** Opens the preview with `projects` stored. Their records are written at the first load only. */
+export async function launchPreview(
+  page: Page,
+  url: string,
+  projects: Project[] = [],
+): Promise<void> {
+  const entries = projects.map(
+    (project) => [getProjectKey(project.id), JSON.stringify(project)] as const,
+  );
+  await page.addInitScript((records) => {
+    if (sessionStorage.getItem('isSeeded')) return;
+    sessionStorage.setItem('isSeeded', 'true');
+    for (const [key, value] of records) localStorage.setItem(key, value);
+  }, entries);
+  await page.goto(url);
+  await getButton(page, 'New project').waitFor();
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible.`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Moves one finger along each path. `beforeRelease` runs while the fingers are still down. */
+export async function dragFingers(
+  page: Page,
+  paths: [start: Point, end: Point][],
+  beforeRelease?: () => Promise<unknown>,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (progress: number) =>
+    paths.map(([start, end], id) => ({
+      id,
+      x: start.x + (end.x - start.x) * progress,
+      y: start.y + (end.y - start.y) * progress,
+    }));
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  for (let index = 1; index <= TOUCH_MOVE_COUNT; index += 1) {
+    const touchPoints = getTouchPoints(index / TOUCH_MOVE_COUNT);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await beforeRelease?.();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+export function getPinchPaths(
+  { x, y }: Point,
+  startRadius: number,
+  endRadius: number,
+): [Point, Point][] {
+  return [-1, 1].map((side) => [
+    { x: x + side * startRadius, y },
+    { x: x + side * endRadius, y },
+  ]);
+}
+
+export async function swipeLeft(page: Page, target: Locator): Promise<void> {
+  const { x, y } = await getCenter(target);
+  await dragFingers(page, [
+    [
+      { x: x + 70, y },
+      { x: x - 70, y },
+    ],
+  ]);
+}
+
+export async function pressAndHold(page: Page, target: Locator): Promise<void> {
+  const center = await getCenter(target);
+  await dragFingers(page, [[center, center]], () => page.waitForTimeout(LONG_PRESS_MS));
+}
