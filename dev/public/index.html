@@ -10,8 +10,8 @@
       body { overflow: hidden; }
       #root { display: flex; overflow: clip; }
       * { scrollbar-width: none; }
-      /* A phone draws no focus ring around a text input. */
-      input { outline: none; }
+      /* A phone draws no focus ring around a text input or a modal. */
+      input, [tabindex='-1'] { outline: none; }
       #preview-tools { display: none; }
 
       /* A desktop window shows the app at phone width. The transform confines fixed overlays. */
@@ -21,11 +21,11 @@
         #preview-tools { display: block; position: absolute; top: 24px; left: 414px; width: 200px; font: 14px/1.5 system-ui, sans-serif; }
       }
 
-      dialog { width: 260px; padding: 20px; border: 0; border-radius: 20px; font: 15px/1.4 DMSans_400Regular; text-align: center; }
+      dialog { width: 260px; padding: 20px; border: 0; border-radius: 20px; background: light-dark(#fff, #2c2c2e); font: 15px/1.4 DMSans_400Regular; text-align: center; }
       dialog::backdrop { background: rgb(0 0 0 / 40%); }
       dialog h2 { margin: 0; font: 17px/1.3 DMSans_700Bold; overflow-wrap: anywhere; }
       dialog form { display: flex; gap: 8px; }
-      dialog button { flex: 1; height: 44px; border: 0; border-radius: 22px; background: light-dark(#e8e7e5, #2f2f32); font: 15px DMSans_700Bold; }
+      dialog button { flex: 1; height: 44px; border: 0; border-radius: 22px; background: light-dark(#e8e7e5, #414145); font: 15px DMSans_700Bold; }
       dialog button[value='delete'] { background: #b3261e; color: #fff; }
     </style>
   </head>

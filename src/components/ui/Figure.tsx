@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { toSpokenText } from '../../domain/length/measurementText';
+import { getSpokenLabel } from '../../domain/length/measurementText';
 import { FONTS, MONO_GLYPH_WIDTH } from '../../lib/theme';
 import { AppText, type AppTextProps } from './AppText';
 
@@ -8,56 +8,65 @@ interface FigureProps extends Omit<AppTextProps, 'variant'> {
   size: number;
 }
 
-/** Letter spacing as a fraction of the font size. It tightens DM Mono's wide space and slash. */
-const TRACKING = -0.06;
+// Widths and letter spacing are fractions of the font size.
+const TRACKING = -0.03;
+const SANS_SPACE_WIDTH = 0.27;
+const FRACTION_SPACE_TRACKING = 0.1;
+const SANS_LETTER_WIDTH = 0.9;
 const UNIT_WORD_SCALE = 0.6;
 const MIN_UNIT_WORD_SIZE = 13;
 
-/** One measurement or count, in monospace. A trailing metric unit is smaller, and in DM Sans. */
+/** Splitting by this puts numbers at even indices, and spaces and unit words at odd ones. */
+const SANS_PARTS = /( (?:mm|m|ft)\b ?| )/;
+
+/**
+ * One measurement or count, in monospace. Spaces are in DM Sans, because a monospace space is so
+ * wide that `7 1/2"` reads as two numbers.
+ */
 export function Figure({ children, size, style, ...props }: FigureProps) {
-  const [number, unitWord] = splitUnitWord(children);
   const sizeStyle = {
     fontSize: size,
     lineHeight: Math.ceil(size * 1.2),
     letterSpacing: size * TRACKING,
   };
+  const spaceStyle = { letterSpacing: size * FRACTION_SPACE_TRACKING };
+  const unitStyle = {
+    fontSize: Math.max(MIN_UNIT_WORD_SIZE, size * UNIT_WORD_SCALE),
+    letterSpacing: 0,
+  };
   return (
     <AppText
-      accessibilityLabel={toSpokenText(children)}
+      accessibilityLabel={getSpokenLabel(children)}
       {...props}
       style={[styles.figure, sizeStyle, style]}
     >
-      {number}
-      {unitWord ? (
-        <Text
-          style={[
-            styles.unitWord,
-            { fontSize: Math.max(MIN_UNIT_WORD_SIZE, size * UNIT_WORD_SCALE) },
-          ]}
-        >
-          {unitWord}
-        </Text>
-      ) : null}
+      {children.split(SANS_PARTS).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text key={index} style={[styles.sansPart, part === ' ' ? spaceStyle : unitStyle]}>
+            {part}
+          </Text>
+        ),
+      )}
     </AppText>
   );
 }
 
 /** Returns the largest size up to `maxSize` at which `text` fits `width` on one line. */
 export function fitFigureSize(text: string, width: number, maxSize: number): number {
-  const [number, unitWord] = splitUnitWord(text);
-  const widthPerPoint =
-    number.length * (MONO_GLYPH_WIDTH + TRACKING) + unitWord.length * 0.7 * UNIT_WORD_SCALE;
+  const widthPerPoint = [...text].reduce((sum, character) => sum + getGlyphWidth(character), 0);
   return Math.min(maxSize, Math.floor(width / widthPerPoint));
 }
 
-function splitUnitWord(text: string): [number: string, unitWord: string] {
-  const unitIndex = text.search(/ mm?$/);
-  return unitIndex < 0
-    ? [text, '']
-    : [text.slice(0, unitIndex), `\u00a0${text.slice(unitIndex + 1)}`];
+function getGlyphWidth(character: string): number {
+  if (character === ' ') return SANS_SPACE_WIDTH + FRACTION_SPACE_TRACKING;
+  return /[a-z]/.test(character)
+    ? SANS_LETTER_WIDTH * UNIT_WORD_SCALE
+    : MONO_GLYPH_WIDTH + TRACKING;
 }
 
 const styles = StyleSheet.create({
   figure: { fontFamily: FONTS.mono },
-  unitWord: { fontFamily: FONTS.sansMedium, letterSpacing: 0 },
+  sansPart: { fontFamily: FONTS.sansMedium },
 });

@@ -1,15 +1,15 @@
 import { StyleSheet, Text } from 'react-native';
-import { splitMeasurements, toSpokenText } from '../../domain/length/measurementText';
+import { splitMeasurements, getSpokenLabel } from '../../domain/length/measurementText';
 import { FONTS } from '../../lib/theme';
 import { AppText, type AppTextProps } from './AppText';
 
 /** Running text whose measurements are monospace, unbroken, and spoken as words. */
 export function Prose({ children, ...props }: AppTextProps & { children: string }) {
   return (
-    <AppText accessibilityLabel={toSpokenText(children)} {...props}>
-      {splitMeasurements(children).map(({ text, isMeasurement }, index) =>
-        isMeasurement ? (
-          <Text key={index} style={styles.measurement}>
+    <AppText accessibilityLabel={getSpokenLabel(children)} {...props}>
+      {splitMeasurements(children).map(({ text, isNumber }, index) =>
+        isNumber ? (
+          <Text key={index} style={styles.number}>
             {text}
           </Text>
         ) : (
@@ -21,5 +21,5 @@ export function Prose({ children, ...props }: AppTextProps & { children: string 
 }
 
 const styles = StyleSheet.create({
-  measurement: { fontFamily: FONTS.mono, letterSpacing: -0.6 },
+  number: { fontFamily: FONTS.mono, letterSpacing: -0.5 },
 });

@@ -43,7 +43,7 @@ export function createElevationDrawing(
     [getFlightHull(stair, projection)],
   );
   shapes.push(drawGuides(context), ...drawDimensions(listDimensions(context), layout));
-  listStringerLabels(context).forEach(layout.addLabel);
+  listStringerLabels(context).forEach(layout.addLabelIfClear);
   return { ...frame, shapes, labels: layout.labels };
 }
 
@@ -54,11 +54,12 @@ function getDimensionedArea(
   frame: Size,
   reservedCorner: Size,
 ): Rectangle {
-  const left = 34;
+  // On a phone, the left margin leaves room for the riser and going labels.
+  const left = Math.max(frame.width * 0.12, 46);
   const right = measureRiseColumn(stair, format);
   // A flight alone leaves the top left corner empty; a ceiling or a headroom line does not.
   const isCornerUsed = site.opening !== null || site.headroom !== null;
-  const top = Math.max(site.opening ? 28 : 18, isCornerUsed ? reservedCorner.height + 4 : 0);
+  const top = 18 + (isCornerUsed ? reservedCorner.height : 0);
   const bottom = (site.runLimitX === null ? 1 : 2) * DIMENSION_ROW_HEIGHT + 14;
   return {
     x: left,

@@ -31,10 +31,10 @@ export function drawDimensions(dimensions: Dimension[], layout: LabelLayout): Sh
     const { x, y } = labelOffset ?? { x: 0, y: 0 };
     const halfWidth = measureLabel(text, tone).width / 2;
     const preferredCenter = addOffset(anchor, x + Math.sign(x) * halfWidth, y);
-    const { center } = layout.addLabel({ helpKey, text, tone, preferredCenter });
+    const label = layout.addLabel({ helpKey, text, tone, preferredCenter });
 
     const thinLines = (isFailing ? failedLines : lines).polylines;
-    thinLines.push([anchor, { x: anchor.x, y: center.y }, center]);
+    if (label) thinLines.push([anchor, { x: anchor.x, y: label.center.y }, label.center]);
     if (kind === 'line') thinLines.push([start, end], getTick(start), getTick(end));
     else (isFailing ? failedEdges : edges).polylines.push([start, end]);
   }

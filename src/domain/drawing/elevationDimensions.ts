@@ -30,8 +30,8 @@ export function measureRiseColumn(stair: Stair, format: LengthFormat): number {
 export function listDimensions(context: ElevationContext): Dimension[] {
   return [
     ...listOverallDimensions(context),
-    ...listSiteDimensions(context),
     ...listStepDimensions(context),
+    ...listSiteDimensions(context),
   ];
 }
 
@@ -72,11 +72,10 @@ export function drawGuides({ stair, site, projection: { project } }: ElevationCo
   if (site.headroom) {
     const floorX = -getNosingOffsetMm(stair.input) - stair.input.goingMm;
     const topX = stair.totalRunMm - getTopNosingOffsetMm(stair.input);
-    const top = project(site.headroom.top);
-    polylines.push(
-      [project({ x: floorX, y: 0 }), project({ x: topX, y: stair.input.totalRiseMm })],
-      [addOffset(top, -14, 0), addOffset(top, 14, 0)],
-    );
+    polylines.push([
+      project({ x: floorX, y: 0 }),
+      project({ x: topX, y: stair.input.totalRiseMm }),
+    ]);
   }
   if (site.runLimitX !== null) {
     const foot = project({ x: site.runLimitX, y: site.bounds.minY });
@@ -169,7 +168,7 @@ function listStepDimensions({ stair, projection, format }: ElevationContext): Di
     end: getNosingPoint(treadNumber + 1, treadNumber),
     labelOffset: { x: -14, y: -16 - (stair.riserMm * projection.scale) / 4 },
   };
-  return [riser, going];
+  return [going, riser];
 }
 
 /** Positive rows count down from the lower floor; row -1 lies above the upper floor. */
@@ -179,7 +178,7 @@ function getLineToHeader(
   row: number,
 ): Pick<Dimension, 'kind' | 'start' | 'end'> {
   const y = row > 0 ? site.bounds.minY : stair.input.totalRiseMm;
-  const offsetY = row > 0 ? row * DIMENSION_ROW_HEIGHT - 3 : -12;
+  const offsetY = row > 0 ? row * DIMENSION_ROW_HEIGHT - 3 : -6;
   const start = addOffset(projection.project({ x: startX, y }), 0, offsetY);
   const end = addOffset(projection.project({ x: stair.totalRunMm, y }), 0, offsetY);
   // A start beyond the frame is moved just outside it, to keep the label on the visible part.

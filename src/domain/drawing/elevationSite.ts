@@ -17,7 +17,7 @@ export interface ElevationSite {
 
 /** Drawn when the user has not entered the upper floor thickness. */
 const TYPICAL_FLOOR_THICKNESS_MM = 250;
-const MIN_BOUNDS_SIZE_MM = 500;
+const MIN_BOUNDS_SIZE_MM = 300;
 /** The bounds grow no further than these for a distant limit, or the stair would be a speck. */
 const MAX_EXTRA_LENGTH_MM = 2500;
 const MAX_HEADROOM_DRAWN_MM = 2600;

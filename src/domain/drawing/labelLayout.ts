@@ -23,43 +23,65 @@ const SEARCH_DIRECTIONS = Array.from({ length: 24 }, (_, index) =>
   rotatePoint({ x: 0, y: -1 }, index * 15),
 );
 
+/** How far a label moves to stay off the avoided areas before it covers them or is omitted. */
+const MAX_DETOUR = 54;
+
 /**
  * Positions labels inside `frame`, in the order added. Each takes the free position nearest to its
  * preferred one. No label covers another or one of `reservedAreas`; a label covers one of
- * `avoidedAreas` only if nothing else is free. All areas are convex polygons.
+ * `avoidedAreas` only if nothing nearby is free. All areas are convex polygons.
  */
 export function createLabelLayout(frame: Size, reservedAreas: Point[][], avoidedAreas: Point[][]) {
   const labels: Label[] = [];
   const occupiedAreas = [...reservedAreas];
 
-  function addLabel({ helpKey, text, tone, preferredCenter, angleDeg = 0 }: LabelRequest): Label {
-    const { width, height } = measureLabel(text, tone);
-    const halfWidth = width / 2 + LABEL_CLEARANCE;
-    const halfHeight = height / 2 + LABEL_CLEARANCE;
-    const outline = getRectangleCorners(-halfWidth, -halfHeight, halfWidth, halfHeight).map(
-      (corner) => rotatePoint(corner, angleDeg),
-    );
-    const center =
-      findFreeCenter(frame, outline, preferredCenter, [...occupiedAreas, ...avoidedAreas]) ??
-      findFreeCenter(frame, outline, preferredCenter, occupiedAreas) ??
-      preferredCenter;
+  function findClearCenter(request: LabelRequest): Point | null {
+    return findFreeCenter(frame, request, [...occupiedAreas, ...avoidedAreas], MAX_DETOUR);
+  }
 
-    const label = { helpKey, text, tone, width, height, center, angleDeg };
+  function insertLabel(request: LabelRequest, center: Point): Label {
+    const { helpKey, text, tone, angleDeg = 0 } = request;
+    const label = { helpKey, text, tone, center, angleDeg, ...measureLabel(text, tone) };
     labels.push(label);
-    occupiedAreas.push(translatePolygon(outline, center));
+    occupiedAreas.push(translatePolygon(getOutline(request), center));
     return label;
   }
 
-  return { labels, addLabel };
+  /** Returns null, and adds nothing, if the frame is full. */
+  function addLabel(request: LabelRequest): Label | null {
+    const center =
+      findClearCenter(request) ??
+      findFreeCenter(frame, request, occupiedAreas, Math.max(frame.width, frame.height));
+    return center && insertLabel(request, center);
+  }
+
+  /** For a label without a leader line, which would mislead if it stood far from its subject. */
+  function addLabelIfClear(request: LabelRequest): void {
+    const center = findClearCenter(request);
+    if (center) insertLabel(request, center);
+  }
+
+  return { labels, addLabel, addLabelIfClear };
 }
 
-/** Searches rings of growing radius. `outline` is centred on the origin. */
+/** Returns the corners of the label and its clearance, centred on the origin. */
+function getOutline({ text, tone, angleDeg = 0 }: LabelRequest): Point[] {
+  const { width, height } = measureLabel(text, tone);
+  const halfWidth = width / 2 + LABEL_CLEARANCE;
+  const halfHeight = height / 2 + LABEL_CLEARANCE;
+  return getRectangleCorners(-halfWidth, -halfHeight, halfWidth, halfHeight).map((corner) =>
+    rotatePoint(corner, angleDeg),
+  );
+}
+
+/** Searches rings of growing radius around the preferred centre. */
 function findFreeCenter(
   frame: Size,
-  outline: Point[],
-  preferredCenter: Point,
+  request: LabelRequest,
   obstacles: Point[][],
+  maxRadius: number,
 ): Point | null {
+  const outline = getOutline(request);
   const marginX = FRAME_MARGIN + Math.max(...outline.map((corner) => corner.x));
   const marginY = FRAME_MARGIN + Math.max(...outline.map((corner) => corner.y));
   const clampToFrame = ({ x, y }: Point) => ({
@@ -71,9 +93,9 @@ function findFreeCenter(
     return !obstacles.some((obstacle) => arePolygonsOverlapping(area, obstacle));
   };
 
-  const start = clampToFrame(preferredCenter);
+  const start = clampToFrame(request.preferredCenter);
   if (isFree(start)) return start;
-  const maxRadius = Math.max(frame.width, frame.height);
+
   for (let radius = SEARCH_STEP; radius <= maxRadius; radius += SEARCH_STEP) {
     for (const direction of SEARCH_DIRECTIONS) {
       const center = clampToFrame(addOffset(start, direction.x * radius, direction.y * radius));

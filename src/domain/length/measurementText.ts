@@ -22,19 +22,24 @@ const UNIT_NAMES: Record<string, [singular: string, plural: string]> = {
 
 export interface TextSegment {
   text: string;
-  isMeasurement: boolean;
+  /** True for the digits and marks of a measurement, without its unit word. */
+  isNumber: boolean;
 }
 
-/** Separates formatted measurements from prose. Their spaces become non-breaking. */
+/** Separates the numbers of formatted measurements from prose. Their spaces become non-breaking. */
 export function splitMeasurements(text: string): TextSegment[] {
   return text
     .split(MEASUREMENT)
-    .map((part, index) =>
-      index % 2 === 1
-        ? { text: part.replaceAll(' ', '\u00a0'), isMeasurement: true }
-        : { text: part, isMeasurement: false },
+    .flatMap((part, index) =>
+      index % 2 === 0 ? { text: part, isNumber: false } : splitMeasurement(part),
     )
     .filter((segment) => segment.text !== '');
+}
+
+function splitMeasurement(measurement: string): TextSegment[] {
+  return measurement
+    .split(/( [a-z]+)/)
+    .map((part, index) => ({ text: part.replaceAll(' ', '\u00a0'), isNumber: index % 2 === 0 }));
 }
 
 /** Rewrites the measurements in `text` for a screen reader: `7 1/2"` is `7 and a half inches`. */
@@ -43,6 +48,12 @@ export function toSpokenText(text: string): string {
     .replace(MEASUREMENT, speakMeasurement)
     .replace(/ ?× ?/g, ' by ')
     .replace(/ · /g, ', ');
+}
+
+/** Returns the spoken form of `text`, or undefined if a screen reader can read it as written. */
+export function getSpokenLabel(text: string): string | undefined {
+  const spokenText = toSpokenText(text);
+  return spokenText === text ? undefined : spokenText;
 }
 
 function speakMeasurement(measurement: string): string {

@@ -2,7 +2,7 @@ const FRACTION_START = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?=[/⁄])/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 const UNIT_WORDS: [pattern: RegExp, symbol: string][] = [
-  [/(?:feet|foot|ft)\.?(?!\d)|feet|foot|ft/g, "'"],
+  [/(?:feet|foot|ft)\.?/g, "'"],
   [/(?:inches|inch|ins|in)\.?/g, '"'],
   [/millimet(?:re|er)s?\.?|mm\./g, 'mm'],
   [/centimet(?:re|er)s?\.?|cm\./g, 'cm'],

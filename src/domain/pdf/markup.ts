@@ -23,12 +23,10 @@ export function html(strings: TemplateStringsArray, ...values: MarkupValue[]): M
   return { source: parts.join('') };
 }
 
-/** Sets each measurement in `text` in monospace, on one line. */
+/** Sets the numbers of each measurement in `text` in monospace. */
 export function renderProse(text: string): Markup[] {
   return splitMeasurements(text).map((segment) =>
-    segment.isMeasurement
-      ? html`<span class="measure">${segment.text}</span>`
-      : html`${segment.text}`,
+    segment.isNumber ? html`<span class="measure">${segment.text}</span>` : html`${segment.text}`,
   );
 }
 

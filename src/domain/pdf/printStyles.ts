@@ -47,8 +47,9 @@ export function renderStyleSheet(paper: Paper): Markup {
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body { font: 10.5px/1.3 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; color: #141414;
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-.measure, .figure b, svg { font-family: Menlo, "Roboto Mono", "Liberation Mono", monospace; }
-.measure { white-space: nowrap; word-spacing: -0.25em; }
+.measure, .figure b, svg { font-family: Menlo, "Roboto Mono", "Liberation Mono", monospace;
+  font-weight: 600; }
+.measure { white-space: nowrap; word-spacing: -0.15em; }
 .page { padding: 34px 44px 0; }
 .page + .page { break-before: page; page-break-before: always; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px;
@@ -67,7 +68,7 @@ td:last-child { text-align: right; }
 .nowrap { white-space: nowrap; }
 .muted { color: ${mutedText}; }
 .figures { display: flex; justify-content: space-between; margin: 8px 0 2px; }
-.figure b { display: block; font-size: 24px; line-height: 1.2; font-weight: 500; word-spacing: -0.25em; }
+.figure b { display: block; font-size: 24px; line-height: 1.2; word-spacing: -0.25em; }
 .columns { display: flex; gap: 22px; }
 .columns > * { flex: 1; min-width: 0; }
 .banner { margin-top: 6px; padding: 4px 8px; border: 1px solid ${hairline}; border-radius: 4px; }

@@ -27,7 +27,7 @@ export type CutRows = ReturnType<typeof getCutRows>;
 
 /** Returns the rows that every stair has. With no stringer, the stringer's rows hold `NO_VALUE`. */
 export function getCutRows(stair: Stair, format: LengthFormat) {
-  const { totalRiseMm, goingMm, treadThicknessMm, nosingMm, widthMm } = stair.input;
+  const { totalRiseMm, goingMm, treadThicknessMm } = stair.input;
   const toText = (valueMm: number) => formatLength(valueMm, format);
   const createStringerRow: typeof createRow = (helpKey, label, value, detail) =>
     hasStringer(stair)
@@ -84,8 +84,6 @@ export function getCutRows(stair: Stair, format: LengthFormat) {
     stepCount: createRow('stepCount', 'Steps', String(stair.treadCount)),
     tongue: createRow('tongue', 'Tongue', toText(stair.riserMm)),
     blade: createRow('blade', 'Blade', toText(goingMm)),
-    nosing: createRow('nosing', 'Nosing', toText(nosingMm)),
-    width: createRow('width', 'Stair width', toText(widthMm)),
   };
 }
 

@@ -12,14 +12,35 @@ const SUMMARY_LABELS = [
   ['maxStringerSpacingMm', 'Stringer spacing'],
 ] as const;
 
-/** Lists the conditions that differ from their defaults, or returns null if none does. */
+const SEPARATOR = ' · ';
+const MAX_LINE_LENGTH = 30;
+
+/** Names the conditions that differ from their defaults, or returns null if none does. */
 export function describeSiteConditions(site: SiteConditions, format: LengthFormat): string | null {
-  const parts = site.topMount === 'flush' ? ['Flush top'] : [];
+  return listConditions(site, format).join(SEPARATOR) || null;
+}
+
+/** As `describeSiteConditions`, on one line: it counts the conditions that do not fit. */
+export function abbreviateSiteConditions(
+  site: SiteConditions,
+  format: LengthFormat,
+): string | null {
+  const conditions = listConditions(site, format);
+  const shown = conditions.filter(
+    (_, index) =>
+      index === 0 || conditions.slice(0, index + 1).join(SEPARATOR).length <= MAX_LINE_LENGTH,
+  );
+  const hiddenCount = conditions.length - shown.length;
+  return (hiddenCount > 0 ? [...shown, `${hiddenCount} more`] : shown).join(SEPARATOR) || null;
+}
+
+function listConditions(site: SiteConditions, format: LengthFormat): string[] {
+  const conditions = site.topMount === 'flush' ? ['Flush top'] : [];
   for (const [key, label] of SUMMARY_LABELS) {
     const valueMm = site[key];
     if (valueMm !== null && valueMm !== DEFAULT_SITE_CONDITIONS[key]) {
-      parts.push(`${label} ${formatLength(valueMm, format)}`);
+      conditions.push(`${label} ${formatLength(valueMm, format)}`);
     }
   }
-  return parts.length > 0 ? parts.join(' · ') : null;
+  return conditions;
 }

@@ -15,7 +15,7 @@ import { useRequiredContext } from '../../lib/useRequiredContext';
 /** Scrolls the least distance that shows `view`. If it is too tall, its top is shown. */
 export type RevealView = (view: View | null) => void;
 
-const REVEAL_MARGIN = SPACING.betweenCards;
+const REVEAL_MARGIN = 6;
 
 const RevealContext = createContext<RevealView | null>(null);
 

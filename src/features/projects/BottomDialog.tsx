@@ -54,6 +54,7 @@ const useStyles = createStyleHook((palette) => ({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     backgroundColor: palette.canvas,
+    boxShadow: `0 0 0 1px ${palette.hairline}`,
   },
   content: { gap: 12, paddingTop: SPACING.section },
 }));

@@ -11,8 +11,7 @@ const RISERS_PER_DRAWN_STEP = 3;
 export function StairThumbnail({ riserCount }: { riserCount: number | null }) {
   const styles = useStyles();
   const palette = usePalette();
-  const stepCount =
-    riserCount === null ? 3 : clampValue(Math.ceil(riserCount / RISERS_PER_DRAWN_STEP), 1, 6);
+  const stepCount = countDrawnSteps(riserCount);
   const stepSize = STAIR_SIZE / stepCount;
   const margin = (TILE_SIZE - STAIR_SIZE) / 2;
   const stepHeight = riserCount === 1 ? STAIR_SIZE / 2 : stepSize;
@@ -30,6 +29,11 @@ export function StairThumbnail({ riserCount }: { riserCount: number | null }) {
       </Svg>
     </View>
   );
+}
+
+function countDrawnSteps(riserCount: number | null): number {
+  if (riserCount === null) return 3;
+  return riserCount === 1 ? 1 : clampValue(Math.ceil(riserCount / RISERS_PER_DRAWN_STEP), 2, 6);
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -75,7 +75,7 @@ function StepButton({ label, icon, isDisabled, onPress }: StepButtonProps) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginTop: 4 },
   mark: { flex: 1, alignItems: 'center' },
   button: {
     minWidth: BUTTON_WIDTH,

@@ -82,7 +82,7 @@ function Placeholder({ frame }: { frame: Size }) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', overflow: 'hidden' },
+  card: { alignSelf: 'center', marginBottom: 4, overflow: 'hidden' },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   caption: { textAlign: 'center' },
 });

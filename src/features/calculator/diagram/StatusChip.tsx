@@ -18,7 +18,7 @@ const MAX_FONT_SCALE = 1.3;
 /** The corner of the diagram that the chip covers, which dimension labels must avoid. */
 export function measureStatusChip(stair: Stair, fontScale: number): Size {
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
-  return { width: 164 * scale, height: (isHeadroomChecked(stair) ? 36 : 56) * scale };
+  return { width: 154 * scale, height: (isHeadroomChecked(stair) ? 34 : 53) * scale };
 }
 
 /** Sums up the checks and leads to them, or names an invalid field and leads to that. */
@@ -103,5 +103,11 @@ const useStyles = createStyleHook((palette) => ({
   },
   pass: { backgroundColor: palette.passFill },
   fail: { backgroundColor: palette.failFill },
-  note: { marginTop: 4, marginLeft: 6 },
+  note: {
+    marginTop: 4,
+    marginLeft: 2,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: palette.surface,
+  },
 }));

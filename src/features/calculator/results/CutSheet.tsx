@@ -4,19 +4,19 @@ import { fitFigureSize } from '../../../components/ui/Figure';
 import { getCutRows, listSiteRows, type CutRow } from '../../../domain/report/cutRows';
 import type { Stair } from '../../../domain/stair/types';
 import { useFontScale, useIsTextLarge } from '../../../lib/layoutHooks';
-import { createStyleHook, FIGURE_SIZES, RADII, SPACING } from '../../../lib/theme';
+import { createStyleHook, FIGURE_SIZES } from '../../../lib/theme';
 import { useLengthFormat } from '../../../store/storeHooks';
 import { FirstRiserCutCell } from './FirstRiserCutCell';
 import { RiserStepper } from './RiserStepper';
 
-const COLUMN_GAP = 10;
+const COLUMN_GAP = 16;
 
 export function CutSheet({ stair, width }: { stair: Stair; width: number }) {
   const styles = useStyles();
   const format = useLengthFormat();
   const fontScale = useFontScale();
-  const innerWidth = width - 2 * SPACING.margin;
-  const columnWidth = useIsTextLarge() ? innerWidth : Math.floor((innerWidth - COLUMN_GAP) / 2);
+
+  const columnWidth = useIsTextLarge() ? width : Math.floor((width - COLUMN_GAP) / 2);
   const cellStyle = { width: columnWidth };
 
   const rows = getCutRows(stair, format);
@@ -31,7 +31,7 @@ export function CutSheet({ stair, width }: { stair: Stair; width: number }) {
   );
 
   return (
-    <View role="group" accessibilityLabel="Cut sheet" style={styles.panel}>
+    <View role="group" accessibilityLabel="Cut sheet" style={styles.sheet}>
       <View style={styles.grid}>
         {[rows.riser, rows.going].map((row) => renderCell(row, heroSize))}
       </View>
@@ -51,12 +51,7 @@ export function CutSheet({ stair, width }: { stair: Stair; width: number }) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  panel: {
-    gap: 12,
-    padding: SPACING.margin,
-    borderRadius: RADII.card,
-    backgroundColor: palette.panel,
-  },
+  sheet: { gap: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: 12 },
   divider: { height: 1, backgroundColor: palette.panelRaised },
 }));

@@ -24,7 +24,7 @@ export function CutSheetSection({ width }: { width: number }) {
 
   if (!stair) {
     return (
-      <View style={styles.emptyPanel}>
+      <View style={styles.panel}>
         <AppText variant="caption" color="onPanelMuted">
           Cut sheet
         </AppText>
@@ -35,14 +35,18 @@ export function CutSheetSection({ width }: { width: number }) {
     );
   }
   return (
-    <View style={[screenStyles.cards, !isCurrent && staleStyles.dimmed]}>
+    <View style={screenStyles.cards}>
       <NoticeList
         advisories={[
           ...listWarnings(stair, format),
           hasStringer(stair) ? null : NO_STRINGER_ADVISORY,
         ]}
       />
-      <CutSheet stair={stair} width={width} />
+      <View style={styles.panel}>
+        <View style={!isCurrent && staleStyles.dimmed}>
+          <CutSheet stair={stair} width={width - 2 * SPACING.margin} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -64,7 +68,7 @@ export function ChecksSection({ ref }: { ref: Ref<View> }) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  emptyPanel: {
+  panel: {
     gap: 6,
     padding: SPACING.margin,
     borderRadius: RADII.card,

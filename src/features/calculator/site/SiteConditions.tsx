@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { formatLength } from '../../../domain/length/formatLength';
 import { toSpokenText } from '../../../domain/length/measurementText';
 import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
-import { describeSiteConditions } from '../../../domain/report/describeSiteConditions';
+import { abbreviateSiteConditions } from '../../../domain/report/describeSiteConditions';
 import { STRINGER_SPACINGS_MM } from '../../../domain/stair/siteConditions';
 import { useEditor, useEditorStore, useLengthFormat } from '../../../store/storeHooks';
 import { FieldLabel } from '../fields/FieldLabel';
@@ -52,7 +52,7 @@ function SiteHeader({ isExpanded }: { isExpanded: boolean }) {
   const formUi = useFormUiStore();
   const format = useLengthFormat();
   const summary =
-    useEditor((state) => describeSiteConditions(state.session.project, format)) ??
+    useEditor((state) => abbreviateSiteConditions(state.session.project, format)) ??
     'Top mount, flooring, opening, run';
 
   function toggleGroup() {
