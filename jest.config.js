@@ -1,0 +1,41 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+function createPlatformProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{acceptance,screens,device}/**/*.test.{ts,tsx}'],
+    // Compiles components with the React Compiler, as the release bundle does.
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.ts'],
+  };
+}
+
+module.exports = {
+  // The first render in a cold run compiles React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{domain,storage,configuration}/**/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!expo/virtual)'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupProperties.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

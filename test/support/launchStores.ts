@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { INITIAL_SETTINGS } from '../../src/domain/project/settings';
+import { createAppStores } from '../../src/store/createAppStores';
+
+/** Starts the app's stores on `keyValueStore`. Any earlier launch loses its timers, as in a force-quit. */
+export async function launchStores(keyValueStore) {
+  jest.clearAllTimers();
+  const stores = createAppStores({ keyValueStore, createId: randomUUID });
+  await stores.loadStoredData();
+  const getList = () => stores.projectList.getState();
+  return {
+    ...stores,
+    getList,
+    listNames: () =>
+      getList()
+        .summaries.map((summary) => summary.name)
+        .sort(),
+    hasSaveFailed: () => stores.saveStatus.getState().hasFailed,
+    addProject: () => getList().addProject(INITIAL_SETTINGS),
+    async openEditor(projectId) {
+      const project = await getList().readProject(projectId);
+      return project && stores.editProject(project).getState();
+    },
+  };
+}

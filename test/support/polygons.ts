@@ -1,0 +1,49 @@
+// Independent of the geometry in src/, so that a fault there cannot hide itself.
+
+function getTurn(origin, first, second) {
+  return (
+    (first.x - origin.x) * (second.y - origin.y) - (first.y - origin.y) * (second.x - origin.x)
+  );
+}
+
+function listEdges(polygon) {
+  return polygon.map((point, index) => [point, polygon[(index + 1) % polygon.length]]);
+}
+
+function areEdgesCrossing([a, b], [c, d]) {
+  return getTurn(a, b, c) * getTurn(a, b, d) < -1e-9 && getTurn(c, d, a) * getTurn(c, d, b) < -1e-9;
+}
+
+export function isSimplePolygon(polygon) {
+  const edges = listEdges(polygon);
+  const hasCrossing = edges.some((edge) => edges.some((other) => areEdgesCrossing(edge, other)));
+  const distinctVertexCount = new Set(polygon.map(({ x, y }) => `${x},${y}`)).size;
+  return polygon.length >= 3 && !hasCrossing && distinctVertexCount === polygon.length;
+}
+
+/** Two convex polygons are apart if one lies wholly beyond an edge of the other. */
+export function areConvexPolygonsApart(first, second) {
+  const isBeyondEdge = (polygon, other) =>
+    listEdges(polygon).some(([start, end]) =>
+      other.every((point) => getTurn(start, end, point) <= 0),
+    );
+  return isBeyondEdge(first, second) || isBeyondEdge(second, first);
+}
+
+/** The corners of a rotated rectangle, in the winding order that `areConvexPolygonsApart` needs. */
+export function getCorners({ center, width, height, angleDeg = 0 }) {
+  const angle = (angleDeg * Math.PI) / 180;
+  return [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ].map(([signX, signY]) => {
+    const x = (signX * width) / 2;
+    const y = (signY * height) / 2;
+    return {
+      x: center.x + x * Math.cos(angle) - y * Math.sin(angle),
+      y: center.y + x * Math.sin(angle) + y * Math.cos(angle),
+    };
+  });
+}
