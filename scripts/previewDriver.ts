@@ -7,6 +7,7 @@ import { getProjectKey } from '../src/services/storage/storageKeys';
 
 const TOUCH_MOVE_COUNT = 12;
 const LONG_PRESS_MS = 750;
+const SWIPE_ANIMATION_MS = 600;
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -39,7 +40,7 @@ export async function enterLength(page: Page, label: string, text: string): Prom
   await tapKeys(page, 'Done');
 }
 
-/** Opens the preview with `projects` stored. Their records are written at the first load only. */
+/** Opens the preview with the records of `projects` stored. */
 export async function launchPreview(
   page: Page,
   url: string,
@@ -48,11 +49,12 @@ export async function launchPreview(
   const entries = projects.map(
     (project) => [getProjectKey(project.id), JSON.stringify(project)] as const,
   );
-  await page.addInitScript((records) => {
-    if (sessionStorage.getItem('isSeeded')) return;
-    sessionStorage.setItem('isSeeded', 'true');
-    for (const [key, value] of records) localStorage.setItem(key, value);
-  }, entries);
+  // The export's metadata file is a page of the same origin on which the app does not start.
+  await page.goto(new URL('metadata.json', url).href);
+  await page.evaluate(
+    (records) => records.forEach(([key, value]) => localStorage.setItem(key, value)),
+    entries,
+  );
   await page.goto(url);
   await getButton(page, 'New project').waitFor();
 }
@@ -109,6 +111,7 @@ export async function swipeLeft(page: Page, target: Locator): Promise<void> {
       { x: x - 70, y },
     ],
   ]);
+  await page.waitForTimeout(SWIPE_ANIMATION_MS);
 }
 
 export async function pressAndHold(page: Page, target: Locator): Promise<void> {

@@ -80,7 +80,10 @@ const scrollTo =
   (page) =>
     locate(page)
       .last()
-      .evaluate((element) => element.scrollIntoView());
+      .evaluate((element) => {
+        element.style.scrollMarginTop = '22px';
+        element.scrollIntoView();
+      });
 const scrollToText = (text: string) => scrollTo((page) => page.getByText(text));
 const openMenu: Step = (page) => pressAndHold(page, getProjectRow(page, 'Back deck'));
 const swipeRow: Step = (page) => swipeLeft(page, getProjectRow(page, 'Workshop mezzanine'));
