@@ -52,29 +52,3 @@ export function clipPolygon(
   });
   return clipped;
 }
-
-/** Separating-axis test for two convex polygons. */
-export function arePolygonsOverlapping(first: Point[], second: Point[]): boolean {
-  return !hasSeparatingEdge(first, second) && !hasSeparatingEdge(second, first);
-}
-
-function hasSeparatingEdge(polygon: Point[], other: Point[]): boolean {
-  return polygon.some((start, index) => {
-    const end = polygon[(index + 1) % polygon.length] ?? start;
-    const axis = { x: end.y - start.y, y: start.x - end.x };
-    const own = projectPolygon(polygon, axis);
-    const others = projectPolygon(other, axis);
-    return own.max < others.min || others.max < own.min;
-  });
-}
-
-function projectPolygon(polygon: Point[], axis: Point): { min: number; max: number } {
-  let min = Infinity;
-  let max = -Infinity;
-  for (const { x, y } of polygon) {
-    const distance = x * axis.x + y * axis.y;
-    min = Math.min(min, distance);
-    max = Math.max(max, distance);
-  }
-  return { min, max };
-}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatLength } from '../../src/domain/length/formatLength';
 import { calculateStair } from '../../src/domain/stair/calculateStair';
 import { DEFAULT_SITE_CONDITIONS } from '../../src/domain/stair/siteConditions';

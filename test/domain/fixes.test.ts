@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getFailingRules } from '../../src/domain/codes/checks';
 import { describeCheck } from '../../src/domain/codes/describeCheck';
 import { findRemedy, findRunRemedy } from '../../src/domain/codes/fixes';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describeFieldFailure } from '../../src/domain/input/validateFieldText';
 import { formatFeetAndInches, formatLength } from '../../src/domain/length/formatLength';
 import { parseLength } from '../../src/domain/length/parseLength';
@@ -39,6 +39,7 @@ test.each([
   '8ft9.5',
   '8 ft.9.5 in.',
   '8 foot 9½',
+  '8 ft, 9.5 in',
   "8' - 9 1/2''",
   '8‘ 9,5’’',
   '8′9½″',
@@ -56,6 +57,7 @@ test.each([
   '2.6 metres',
   '2,600 m',
   '2600.',
+  '2600.0',
 ])('reads %j as 2600 mm', (text) => {
   expect(parseLength(text, 'metric')).toEqual({ ok: true, valueMm: 2600 });
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateProjectStair } from '../../src/domain/project/calculateProjectStair';
 import {
   applyCodeChange,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listMarkRows } from '../../src/domain/report/markingGuide';
 import { BOARD_WIDTH_MM } from '../../src/domain/stair/materials';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { INDEX_KEY } from '../../src/services/storage/storageKeys';
 import { createMemoryStore } from '../fakes/memoryStore';
 import { launchStores } from '../support/launchStores';

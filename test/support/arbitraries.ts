@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CODE_IDS } from '../../src/domain/codes/buildingCodes';
 import { FRACTION_DENOMINATORS, UNITS } from '../../src/domain/length/units';
 import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '../../src/domain/project/lengthFields';

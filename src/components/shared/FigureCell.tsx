@@ -1,4 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { CutRow } from '../../domain/report/cutRows';
 import { AppText } from '../ui/AppText';
 import { Figure } from '../ui/Figure';
@@ -8,7 +7,7 @@ import { HelpTarget } from './HelpTarget';
 interface FigureCellProps extends CutRow {
   size: number;
   isOnPanel?: boolean;
-  style?: StyleProp<ViewStyle>;
+  width?: number;
 }
 
 /** A cut number under its label. Tapping it opens its explanation. */
@@ -19,14 +18,14 @@ export function FigureCell({
   detail,
   size,
   isOnPanel,
-  style,
+  width,
 }: FigureCellProps) {
   const mutedColor = isOnPanel ? 'onPanelMuted' : 'mutedText';
   return (
     <HelpTarget
       helpKey={helpKey}
       label={[label, value, detail].filter(Boolean).join(', ')}
-      style={style}
+      style={{ width }}
     >
       <AppText variant="caption" color={mutedColor}>
         {label}

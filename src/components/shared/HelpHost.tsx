@@ -1,4 +1,4 @@
-import { createContext, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { createContext, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Rectangle } from '../../domain/geometry';
 import type { HelpKey } from '../../domain/help/help';
@@ -6,8 +6,8 @@ import { useRequiredContext } from '../../lib/useRequiredContext';
 import { screenStyles } from '../ui/Screen';
 import { HelpPopover, type HelpRequest } from './HelpPopover';
 
-/** Anchors the popover to the view, or to `area` in that view's coordinates. */
-type ShowHelp = (helpKey: HelpKey, anchorRef: RefObject<View | null>, area?: Rectangle) => void;
+/** Anchors the popover to `view`, or to `area` in that view's coordinates. */
+type ShowHelp = (helpKey: HelpKey, view: View | null, area?: Rectangle) => void;
 
 const HelpContext = createContext<ShowHelp | null>(null);
 
@@ -20,9 +20,9 @@ export function HelpHost({ children }: { children: ReactNode }) {
   const hostRef = useRef<View>(null);
   const [request, setRequest] = useState<HelpRequest | null>(null);
 
-  const showHelp: ShowHelp = (helpKey, anchorRef, area) => {
+  const showHelp: ShowHelp = (helpKey, view, area) => {
     hostRef.current?.measureInWindow((hostX, hostY, hostWidth, hostHeight) => {
-      anchorRef.current?.measureInWindow((viewX, viewY, viewWidth, viewHeight) => {
+      view?.measureInWindow((viewX, viewY, viewWidth, viewHeight) => {
         const { x, y, width, height } = area ?? {
           x: 0,
           y: 0,

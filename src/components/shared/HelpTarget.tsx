@@ -24,7 +24,7 @@ export function HelpTarget({ helpKey, label, children, style }: HelpTargetProps)
       role="button"
       accessibilityLabel={toSpokenText(label)}
       accessibilityHint="Explains this"
-      onPress={() => showHelp(helpKey, anchorRef)}
+      onPress={() => showHelp(helpKey, anchorRef.current)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     >
       {children}

@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { getSpokenLabel } from '../../domain/length/measurementText';
+import { roundToStep } from '../../domain/tolerance';
 import { FONTS, MONO_GLYPH_WIDTH } from '../../lib/theme';
 import { AppText, type AppTextProps } from './AppText';
 
@@ -15,6 +16,8 @@ const FRACTION_SPACE_TRACKING = 0.1;
 const SANS_LETTER_WIDTH = 0.9;
 const UNIT_WORD_SCALE = 0.6;
 const MIN_UNIT_WORD_SIZE = 13;
+/** Few distinct sizes keep a figure steady while its value changes. */
+const FITTED_SIZE_STEP = 4;
 
 /** Splitting by this puts numbers at even indices, and spaces and unit words at odd ones. */
 const SANS_PARTS = /( (?:mm|m|ft)\b ?| )/;
@@ -56,7 +59,7 @@ export function Figure({ children, size, style, ...props }: FigureProps) {
 /** Returns the largest size up to `maxSize` at which `text` fits `width` on one line. */
 export function fitFigureSize(text: string, width: number, maxSize: number): number {
   const widthPerPoint = [...text].reduce((sum, character) => sum + getGlyphWidth(character), 0);
-  return Math.min(maxSize, Math.floor(width / widthPerPoint));
+  return Math.min(maxSize, roundToStep(width / widthPerPoint, FITTED_SIZE_STEP, 'down'));
 }
 
 function getGlyphWidth(character: string): number {

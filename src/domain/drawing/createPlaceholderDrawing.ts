@@ -32,10 +32,10 @@ const FLOOR_LINE = [
 const RISER_TO_GOING_RATIO = 0.78;
 
 /** Draws a half-built stair with an unknown rise, for screens that have no result to show. */
-export function createPlaceholderDrawing(frame: Size): Drawing {
+export function createPlaceholderDrawing(frame: Size, margin: number): Drawing {
   const { project } = fitProjection(
     { minX: -1, maxX: 6.4, minY: 0, maxY: 5 * RISER_TO_GOING_RATIO },
-    { x: 6, y: 6, width: frame.width - 12, height: frame.height - 12 },
+    { x: margin, y: margin, width: frame.width - 2 * margin, height: frame.height - 2 * margin },
   );
   const toFrame = ([x, y]: readonly [number, number]) =>
     project({ x, y: y * RISER_TO_GOING_RATIO });

@@ -1,13 +1,8 @@
-import {
-  addOffset,
-  arePolygonsOverlapping,
-  getRectangleCorners,
-  rotatePoint,
-  type Point,
-  type Size,
-} from '../geometry';
+import { addOffset, getRectangleCorners, rotatePoint, type Point, type Size } from '../geometry';
 import { clampValue } from '../tolerance';
+import { getCollisionZone, isInAnyZone } from './collisionZone';
 import { measureLabel, type Label } from './drawing';
+import { getBounds, type Bounds } from './projection';
 
 export type LabelRequest = Pick<Label, 'helpKey' | 'text' | 'tone'> & {
   preferredCenter: Point;
@@ -82,27 +77,32 @@ function findFreeCenter(
   maxRadius: number,
 ): Point | null {
   const outline = getOutline(request);
-  const marginX = FRAME_MARGIN + Math.max(...outline.map((corner) => corner.x));
-  const marginY = FRAME_MARGIN + Math.max(...outline.map((corner) => corner.y));
-  const clampToFrame = ({ x, y }: Point) => ({
-    x: clampValue(x, marginX, frame.width - marginX),
-    y: clampValue(y, marginY, frame.height - marginY),
-  });
-  const isFree = (center: Point) => {
-    const area = translatePolygon(outline, center);
-    return !obstacles.some((obstacle) => arePolygonsOverlapping(area, obstacle));
+  const zones = obstacles.map((obstacle) => getCollisionZone(outline, obstacle));
+  const bounds = getBounds(outline);
+  const centerArea = {
+    minX: FRAME_MARGIN - bounds.minX,
+    maxX: frame.width - FRAME_MARGIN - bounds.maxX,
+    minY: FRAME_MARGIN - bounds.minY,
+    maxY: frame.height - FRAME_MARGIN - bounds.maxY,
   };
 
-  const start = clampToFrame(request.preferredCenter);
-  if (isFree(start)) return start;
+  const start = clampPoint(request.preferredCenter, centerArea);
+  if (!isInAnyZone(start, zones)) return start;
 
   for (let radius = SEARCH_STEP; radius <= maxRadius; radius += SEARCH_STEP) {
     for (const direction of SEARCH_DIRECTIONS) {
-      const center = clampToFrame(addOffset(start, direction.x * radius, direction.y * radius));
-      if (isFree(center)) return center;
+      const center = clampPoint(
+        { x: start.x + direction.x * radius, y: start.y + direction.y * radius },
+        centerArea,
+      );
+      if (!isInAnyZone(center, zones)) return center;
     }
   }
   return null;
+}
+
+function clampPoint({ x, y }: Point, { minX, maxX, minY, maxY }: Bounds): Point {
+  return { x: clampValue(x, minX, maxX), y: clampValue(y, minY, maxY) };
 }
 
 function translatePolygon(polygon: Point[], offset: Point): Point[] {

@@ -23,12 +23,12 @@ export function fitProjection({ minX, maxX, minY, maxY }: Bounds, area: Rectangl
 }
 
 export function getBounds(points: Point[]): Bounds {
-  const xValues = points.map((point) => point.x);
-  const yValues = points.map((point) => point.y);
-  return {
-    minX: Math.min(...xValues),
-    maxX: Math.max(...xValues),
-    minY: Math.min(...yValues),
-    maxY: Math.max(...yValues),
-  };
+  const bounds = { minX: Infinity, maxX: -Infinity, minY: Infinity, maxY: -Infinity };
+  for (const { x, y } of points) {
+    bounds.minX = Math.min(bounds.minX, x);
+    bounds.maxX = Math.max(bounds.maxX, x);
+    bounds.minY = Math.min(bounds.minY, y);
+    bounds.maxY = Math.max(bounds.maxY, y);
+  }
+  return bounds;
 }

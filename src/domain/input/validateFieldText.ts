@@ -52,16 +52,16 @@ export function describeFieldFailure(
         : 'The top of a fraction must be smaller than the bottom.';
     case 'twoNumbers':
       return isMetric
-        ? 'That is two numbers. Enter one, such as 2600.'
+        ? 'That is two numbers. Enter one length in millimetres.'
         : `That is two numbers. Mark the feet, as in 8' 9", or finish the fraction.`;
     case 'fractionalMillimetres':
-      return 'Use whole millimetres, such as 2600, or add a unit, such as 2.6 m.';
+      return 'Use whole millimetres, or add a unit, as in 2.6 m.';
     case 'ambiguousComma':
       return 'That comma could mean thousands or decimals. Leave it out, or use a point.';
     case 'empty':
     case 'unreadable':
       return isMetric
-        ? "That isn't a length. Enter millimetres, such as 2600."
-        : `That isn't a length. Try 96, 96 1/2 or 8' 1/2".`;
+        ? "That isn't a length. Enter a number of millimetres."
+        : `That isn't a length. Write it like 10, 10 1/2 or 8' 9".`;
   }
 }

@@ -29,5 +29,6 @@ export function normalizeLengthText(text: string): string {
   return UNIT_WORDS.reduce((result, [pattern, symbol]) => result.replace(pattern, symbol), ascii)
     .replace(/\s+/g, ' ')
     .replace(/ ?([/'"-]) ?/g, '$1')
+    .replace(/', ?/, "'")
     .trim();
 }

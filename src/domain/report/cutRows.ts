@@ -23,67 +23,59 @@ export interface CutRow {
 
 export const NO_VALUE = '–';
 
-export type CutRows = ReturnType<typeof getCutRows>;
+const ROW_LABELS = {
+  totalRise: 'Total rise',
+  riser: 'Riser height',
+  riserCount: 'Risers',
+  going: 'Going',
+  stringerLength: 'Stringer length',
+  totalRun: 'Total run',
+  firstRiserCut: 'First riser cut',
+  topDrop: 'Top seat',
+  backing: 'Backing down to',
+  throat: 'Throat',
+  pitch: 'Pitch',
+  stepCount: 'Steps',
+  tongue: 'Tongue',
+  blade: 'Blade',
+} satisfies Partial<Record<HelpKey, string>>;
 
-/** Returns the rows that every stair has. With no stringer, the stringer's rows hold `NO_VALUE`. */
-export function getCutRows(stair: Stair, format: LengthFormat) {
+type RowKey = keyof typeof ROW_LABELS;
+type RowTexts = Partial<Record<RowKey, [value: string, detail?: string | null]>>;
+
+/** Rows that `stair` has no value for hold `NO_VALUE`: all of them if it is null. */
+export function getCutRows(stair: Stair | null, format: LengthFormat): Record<RowKey, CutRow> {
+  const texts = stair ? formatRowTexts(stair, format) : {};
+  const rows = {} as Record<RowKey, CutRow>;
+  for (const key of Object.keys(ROW_LABELS) as RowKey[]) {
+    const [value, detail] = texts[key] ?? [NO_VALUE];
+    rows[key] = createRow(key, ROW_LABELS[key], value, detail);
+  }
+  return rows;
+}
+
+function formatRowTexts(stair: Stair, format: LengthFormat): RowTexts {
   const { totalRiseMm, goingMm, treadThicknessMm } = stair.input;
   const toText = (valueMm: number) => formatLength(valueMm, format);
-  const createStringerRow: typeof createRow = (helpKey, label, value, detail) =>
-    hasStringer(stair)
-      ? createRow(helpKey, label, value, detail)
-      : createRow(helpKey, label, NO_VALUE);
-
+  const riserTexts: RowTexts = {
+    totalRise: [toText(totalRiseMm), formatFeetAndInches(totalRiseMm, format)],
+    riser: [toText(stair.riserMm)],
+    riserCount: [String(stair.riserCount), formatCount(stair.treadCount, 'tread')],
+  };
+  if (!hasStringer(stair)) return riserTexts;
   return {
-    totalRise: createRow(
-      'totalRise',
-      'Total rise',
-      toText(totalRiseMm),
-      formatFeetAndInches(totalRiseMm, format),
-    ),
-    riser: createRow('riser', 'Riser height', toText(stair.riserMm)),
-    going: createStringerRow('going', 'Going', toText(goingMm)),
-    riserCount: createRow(
-      'riserCount',
-      'Risers',
-      String(stair.riserCount),
-      formatCount(stair.treadCount, 'tread'),
-    ),
-    stringerLength: createStringerRow(
-      'stringerLength',
-      'Stringer length',
-      toText(stair.stringerLengthMm),
-      'board, with waste',
-    ),
-    totalRun: createStringerRow(
-      'totalRun',
-      'Total run',
-      toText(stair.totalRunMm),
-      formatFeetAndInches(stair.totalRunMm, format),
-    ),
-    firstRiserCut: createStringerRow(
-      'firstRiserCut',
-      'First riser cut',
-      toText(stair.firstRiserCutMm),
-      `for ${toText(treadThicknessMm)} treads`,
-    ),
-    topDrop: createStringerRow(
-      'topDrop',
-      'Top seat',
-      toText(stair.topDropMm),
-      'below finished floor',
-    ),
-    backing: createStringerRow(
-      'backing',
-      'Backing down to',
-      toText(totalRiseMm - getPlumbCutBottomMm(stair)),
-      'below finished floor',
-    ),
-    throat: createStringerRow('throat', 'Throat', toText(stair.throatMm)),
-    pitch: createStringerRow('pitch', 'Pitch', formatAngle(stair.pitchDeg)),
-    stepCount: createRow('stepCount', 'Steps', String(stair.treadCount)),
-    tongue: createRow('tongue', 'Tongue', toText(stair.riserMm)),
-    blade: createRow('blade', 'Blade', toText(goingMm)),
+    ...riserTexts,
+    going: [toText(goingMm)],
+    stringerLength: [toText(stair.stringerLengthMm), 'board, with waste'],
+    totalRun: [toText(stair.totalRunMm), formatFeetAndInches(stair.totalRunMm, format)],
+    firstRiserCut: [toText(stair.firstRiserCutMm), `for ${toText(treadThicknessMm)} treads`],
+    topDrop: [toText(stair.topDropMm), 'below finished floor'],
+    backing: [toText(totalRiseMm - getPlumbCutBottomMm(stair)), 'below finished floor'],
+    throat: [toText(stair.throatMm)],
+    pitch: [formatAngle(stair.pitchDeg)],
+    stepCount: [String(stair.treadCount)],
+    tongue: [toText(stair.riserMm)],
+    blade: [toText(goingMm)],
   };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { BottomBar } from '../../components/ui/BottomBar';
 import { Button } from '../../components/ui/Button';
@@ -18,6 +18,12 @@ const SHEETS = [
 export function ActionBar() {
   const navigation = useNavigation();
   const isDisabled = !useIsResultCurrent();
+
+  function openScreen(route: (typeof SHEETS)[number]['route'] | 'Saw') {
+    Keyboard.dismiss();
+    navigation.navigate(route);
+  }
+
   return (
     <BottomBar>
       {SHEETS.map(({ route, label, icon }) => (
@@ -25,7 +31,7 @@ export function ActionBar() {
           key={route}
           accessibilityLabel={label}
           disabled={isDisabled}
-          onPress={() => navigation.navigate(route)}
+          onPress={() => openScreen(route)}
           style={styles.sheetButton}
         >
           <Icon name={icon} size={22} />
@@ -36,7 +42,7 @@ export function ActionBar() {
         variant="capsule"
         label="Show at Saw"
         disabled={isDisabled}
-        onPress={() => navigation.navigate('Saw')}
+        onPress={() => openScreen('Saw')}
         style={styles.sawButton}
       />
     </BottomBar>

@@ -8,7 +8,8 @@ import { CodePicker } from './fields/CodePicker';
 import { PrimaryFields } from './fields/PrimaryFields';
 import { StairDetails } from './fields/StairDetails';
 import { FormScrollView, type RevealView } from './FormScrollView';
-import { ChecksSection, CutSheetSection } from './results/ResultSections';
+import { CutSheet } from './results/CutSheet';
+import { ChecksSection, WarningsSection } from './results/ResultSections';
 import { SiteConditions } from './site/SiteConditions';
 
 const MIN_TABLET_WIDTH = 700;
@@ -43,7 +44,7 @@ export function CalculatorBody() {
             onShowChecks={showChecks}
           />
           <ScrollView keyboardShouldPersistTaps="always">
-            <CutSheetSection width={tabletPaneWidth} />
+            <CutSheet width={tabletPaneWidth} />
           </ScrollView>
         </View>
       )}
@@ -53,7 +54,8 @@ export function CalculatorBody() {
       <FormScrollView ref={revealRef}>
         <PrimaryFields width={formWidth} />
         <CodePicker />
-        {!isTablet && <CutSheetSection width={formWidth} />}
+        <WarningsSection />
+        {!isTablet && <CutSheet width={formWidth} />}
         <ChecksSection ref={checksRef} />
         <StairDetails />
         <SiteConditions />

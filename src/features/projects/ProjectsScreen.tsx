@@ -17,7 +17,7 @@ import { ReadFailureNotice } from './ReadFailureNotice';
 import { RenameForm } from './RenameForm';
 import { useProjectCommands } from './useProjectCommands';
 
-const EMPTY_LIST_DRAWING = createPlaceholderDrawing({ width: 232, height: 132 });
+const EMPTY_LIST_DRAWING = createPlaceholderDrawing({ width: 232, height: 132 }, 6);
 
 export function ProjectsScreen() {
   const isEmpty = useProjectList((list) => list.summaries.length === 0);

@@ -53,7 +53,7 @@ function SquareLayout({ stair, format }: { stair: Stair; format: LengthFormat })
 
   return (
     <>
-      <HelpTarget helpKey="tongue" label={setting} style={styles.setting}>
+      <HelpTarget helpKey="squareSetting" label={setting} style={styles.setting}>
         <Prose variant="lead">{setting}</Prose>
       </HelpTarget>
       <Card style={styles.drawingCard}>

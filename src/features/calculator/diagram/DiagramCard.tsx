@@ -1,5 +1,6 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DrawingView } from '../../../components/shared/DrawingView';
+
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import {
@@ -9,11 +10,11 @@ import {
 import { createPlaceholderDrawing } from '../../../domain/drawing/createPlaceholderDrawing';
 import { describeElevation } from '../../../domain/drawing/describeElevation';
 import type { Size } from '../../../domain/geometry';
-import type { Stair } from '../../../domain/stair/types';
+
 import { useFontScale } from '../../../lib/layoutHooks';
 import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '../../../store/storeHooks';
 import { staleStyles } from '../staleStyles';
-import { GridPaper } from './GridPaper';
+
 import { measureStatusChip, StatusChip } from './StatusChip';
 import { ZoomableDrawing } from './ZoomableDrawing';
 
@@ -22,67 +23,44 @@ interface DiagramCardProps extends Size {
 }
 
 const BORDER_WIDTH = 1;
+const PLACEHOLDER_MARGIN = 40;
 
 export function DiagramCard({ width, height, onShowChecks }: DiagramCardProps) {
   const stair = useDisplayedStair();
+  // The chip changes together with the checks that it sums up.
+  const deferredStair = useDeferredValue(stair);
+  const format = useLengthFormat();
+  const isStale = !useIsResultCurrent() && stair !== null;
+  const fontScale = useFontScale();
   const frame = { width: width - 2 * BORDER_WIDTH, height: height - 2 * BORDER_WIDTH };
+  const hasRoomForText = frame.height >= MIN_DIMENSIONED_HEIGHT;
+  const drawing = stair
+    ? createElevationDrawing(stair, format, frame, measureStatusChip(stair, fontScale))
+    : createPlaceholderDrawing(frame, hasRoomForText ? PLACEHOLDER_MARGIN : 6);
+
   return (
     <Card style={[styles.card, { width, height }]}>
-      {stair ? (
-        <>
-          {/* A zoom is valid for one frame size only, so the key resets it on a resize. */}
-          <Elevation key={`${width}×${height}`} stair={stair} frame={frame} />
-          {frame.height >= MIN_DIMENSIONED_HEIGHT && (
-            <StatusChip stair={stair} onShowChecks={onShowChecks} />
-          )}
-        </>
-      ) : (
-        <Placeholder frame={frame} />
+      <View style={isStale && staleStyles.dimmed}>
+        {/* A zoom is valid for one frame size only, so the key resets it on a resize. */}
+        <ZoomableDrawing
+          key={`${width}×${height}`}
+          drawing={drawing}
+          accessibilityLabel={stair ? describeElevation(stair, format) : 'No stair drawn yet'}
+        />
+      </View>
+      {hasRoomForText && stair && deferredStair && (
+        <StatusChip stair={deferredStair} onShowChecks={onShowChecks} />
+      )}
+      {hasRoomForText && !stair && (
+        <AppText variant="detail" color="mutedText" style={styles.caption}>
+          Enter the total rise to draw your stair
+        </AppText>
       )}
     </Card>
   );
 }
 
-function Elevation({ stair, frame }: { stair: Stair; frame: Size }) {
-  const format = useLengthFormat();
-  const isCurrent = useIsResultCurrent();
-  const drawing = createElevationDrawing(
-    stair,
-    format,
-    frame,
-    measureStatusChip(stair, useFontScale()),
-  );
-  return (
-    <View style={!isCurrent && staleStyles.dimmed}>
-      <ZoomableDrawing
-        drawing={drawing}
-        frame={frame}
-        accessibilityLabel={describeElevation(stair, format)}
-      />
-    </View>
-  );
-}
-
-function Placeholder({ frame }: { frame: Size }) {
-  const hasCaption = frame.height >= MIN_DIMENSIONED_HEIGHT;
-  const height = hasCaption ? Math.min(frame.height - 70, 200) : frame.height;
-  return (
-    <View style={styles.placeholder}>
-      <GridPaper {...frame} />
-      <View>
-        <DrawingView drawing={createPlaceholderDrawing({ width: frame.width - 80, height })} />
-      </View>
-      {hasCaption && (
-        <AppText variant="detail" color="mutedText" style={styles.caption}>
-          Enter the total rise to draw your stair
-        </AppText>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { alignSelf: 'center', marginBottom: 4, overflow: 'hidden' },
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  caption: { textAlign: 'center' },
+  caption: { position: 'absolute', bottom: 12, width: '100%', textAlign: 'center' },
 });

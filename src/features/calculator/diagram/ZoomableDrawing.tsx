@@ -1,23 +1,30 @@
+import { createContext } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { DrawingView } from '../../../components/shared/DrawingView';
 import { useLabelTap } from '../../../components/shared/useLabelTap';
 import { RoundButton } from '../../../components/ui/RoundButton';
 import type { Drawing } from '../../../domain/drawing/drawing';
-import type { Size } from '../../../domain/geometry';
+
+import type { Viewport } from '../../../domain/drawing/viewport';
 import { createStyleHook } from '../../../lib/theme';
+import { useRequiredContext } from '../../../lib/useRequiredContext';
 import { GridPaper } from './GridPaper';
 import { useZoomGestures } from './useZoomGestures';
 
 interface ZoomableDrawingProps {
   drawing: Drawing;
-  frame: Size;
+
   accessibilityLabel: string;
 }
 
-export function ZoomableDrawing({ drawing, frame, accessibilityLabel }: ZoomableDrawingProps) {
+/** Carries the drawing past the zoom gesture, which a keystroke would otherwise attach again. */
+const DrawingContext = createContext<Drawing | null>(null);
+
+export function ZoomableDrawing({ drawing, accessibilityLabel }: ZoomableDrawingProps) {
   const styles = useStyles();
+  const frame = { width: drawing.width, height: drawing.height };
   const { viewport, zoomGesture, liveStyle, resetZoom } = useZoomGestures(frame);
   const { frameRef, tapGesture } = useLabelTap(drawing, viewport);
   const isZoomed = viewport.zoom > 1;
@@ -34,25 +41,29 @@ export function ZoomableDrawing({ drawing, frame, accessibilityLabel }: Zoomable
 
   return (
     <>
-      <GestureDetector gesture={Gesture.Race(zoomGesture, tapGesture)}>
+      <GestureDetector gesture={tapGesture}>
         <View
           ref={frameRef}
           collapsable={false}
           accessible
           role="img"
           accessibilityLabel={accessibilityLabel}
-          style={frame}
         >
-          <Animated.View style={[styles.layer, liveStyle]}>
-            {/* Fills what a gesture uncovers outside the sharp layer. */}
-            {isZoomed && <DrawingView drawing={{ ...drawing, labels: [] }} />}
-            <View style={[styles.layer, styles.sharpLayer, inverseStyle]}>
-              <GridPaper {...frame} />
-              <View>
-                <DrawingView drawing={drawing} viewport={viewport} />
+          <DrawingContext value={drawing}>
+            <GestureDetector gesture={zoomGesture}>
+              <View collapsable={false} style={frame}>
+                <Animated.View style={[styles.layer, liveStyle]}>
+                  {isZoomed && <BackgroundLayer />}
+                  <View style={[styles.layer, styles.sharpLayer, inverseStyle]}>
+                    <GridPaper {...frame} />
+                    <View>
+                      <SharpLayer viewport={viewport} />
+                    </View>
+                  </View>
+                </Animated.View>
               </View>
-            </View>
-          </Animated.View>
+            </GestureDetector>
+          </DrawingContext>
         </View>
       </GestureDetector>
       {isZoomed && (
@@ -64,6 +75,24 @@ export function ZoomableDrawing({ drawing, frame, accessibilityLabel }: Zoomable
         />
       )}
     </>
+  );
+}
+
+function SharpLayer({ viewport }: { viewport: Viewport }) {
+  return (
+    <DrawingView
+      drawing={useRequiredContext(DrawingContext, 'DrawingContext')}
+      viewport={viewport}
+    />
+  );
+}
+
+/** The whole drawing, scaled as a view. It fills what a gesture uncovers around the sharp layer. */
+function BackgroundLayer() {
+  return (
+    <DrawingView
+      drawing={{ ...useRequiredContext(DrawingContext, 'DrawingContext'), labels: [] }}
+    />
   );
 }
 

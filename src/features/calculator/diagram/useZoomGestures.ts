@@ -16,9 +16,11 @@ export function useZoomGestures(frame: Size) {
 
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => {
+      'worklet';
       previousFocal.set({ x: focalX, y: focalY });
     })
     .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      'worklet';
       // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers < 2) return;
       const focal = { x: focalX, y: focalY };
@@ -28,6 +30,7 @@ export function useZoomGestures(frame: Size) {
       previousFocal.set(focal);
     })
     .onEnd(() => {
+      'worklet';
       scheduleOnRN(setViewport, liveViewport.get());
     });
 
@@ -35,9 +38,11 @@ export function useZoomGestures(frame: Size) {
     .enabled(viewport.zoom > 1)
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       liveViewport.set(panViewport(liveViewport.get(), { x: changeX, y: changeY }, frame));
     })
     .onEnd(() => {
+      'worklet';
       scheduleOnRN(setViewport, liveViewport.get());
     });
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { toSpokenText } from '../../../domain/length/measurementText';
 import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
@@ -35,8 +35,10 @@ export function LengthInput({ field, textWidth, maxFontSize, style }: LengthInpu
 
   // The active field drives the focus. Blur events are ignored, so that the keypad stays open.
   useEffect(() => {
-    if (isActive) inputRef.current?.focus();
-    else inputRef.current?.blur();
+    if (!isActive) return inputRef.current?.blur();
+    // Android keeps the name field's keyboard open when the focus moves to this input.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    inputRef.current?.focus();
   }, [isActive]);
 
   function enterText(newText: string) {

@@ -1,4 +1,4 @@
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { FigureCell } from '../../../components/shared/FigureCell';
 import type { CutRow } from '../../../domain/report/cutRows';
 import { useEditor } from '../../../store/storeHooks';
@@ -7,12 +7,12 @@ import { TextLink } from '../TextLink';
 /** The first riser cut, with the tread thickness it assumes as a link to that field. */
 export function FirstRiserCutCell({
   detail,
-  style,
+  width,
   ...row
-}: CutRow & { size: number; style: ViewStyle }) {
+}: CutRow & { size: number; width: number }) {
   const activateField = useEditor((state) => state.activateField);
   return (
-    <View style={style}>
+    <View style={{ width }}>
       <FigureCell {...row} detail={null} isOnPanel />
       {detail !== null && (
         <TextLink

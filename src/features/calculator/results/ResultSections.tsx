@@ -1,11 +1,9 @@
-import type { Ref } from 'react';
+import { useDeferredValue, type Ref } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
 import { NoticeList } from '../../../components/ui/Notice';
 import { screenStyles } from '../../../components/ui/Screen';
 import { listWarnings, NO_STRINGER_ADVISORY } from '../../../domain/report/advisories';
 import { hasStringer } from '../../../domain/stair/stairQueries';
-import { createStyleHook, RADII, SPACING } from '../../../lib/theme';
 import {
   useDisplayedStair,
   useEditor,
@@ -14,47 +12,27 @@ import {
 } from '../../../store/storeHooks';
 import { staleStyles } from '../staleStyles';
 import { ChecksPanel } from './ChecksPanel';
-import { CutSheet } from './CutSheet';
 
-export function CutSheetSection({ width }: { width: number }) {
-  const styles = useStyles();
-  const stair = useDisplayedStair();
+// These sections are deferred, so that a keystroke draws the diagram and the cut sheet first.
+
+export function WarningsSection() {
+  const stair = useDeferredValue(useDisplayedStair());
   const format = useLengthFormat();
-  const isCurrent = useIsResultCurrent();
-
-  if (!stair) {
-    return (
-      <View style={styles.panel}>
-        <AppText variant="caption" color="onPanelMuted">
-          Cut sheet
-        </AppText>
-        <AppText color="onPanel">
-          Your cut numbers and code checks appear here once there is a total rise.
-        </AppText>
-      </View>
-    );
-  }
+  if (!stair) return null;
   return (
-    <View style={screenStyles.cards}>
-      <NoticeList
-        advisories={[
-          ...listWarnings(stair, format),
-          hasStringer(stair) ? null : NO_STRINGER_ADVISORY,
-        ]}
-      />
-      <View style={styles.panel}>
-        <View style={!isCurrent && staleStyles.dimmed}>
-          <CutSheet stair={stair} width={width - 2 * SPACING.margin} />
-        </View>
-      </View>
-    </View>
+    <NoticeList
+      advisories={[
+        ...listWarnings(stair, format),
+        hasStringer(stair) ? null : NO_STRINGER_ADVISORY,
+      ]}
+    />
   );
 }
 
 export function ChecksSection({ ref }: { ref: Ref<View> }) {
-  const stair = useDisplayedStair();
-  const project = useEditor((state) => state.session.displayedProject);
-  const isCurrent = useIsResultCurrent();
+  const stair = useDeferredValue(useDisplayedStair());
+  const project = useDeferredValue(useEditor((state) => state.session.displayedProject));
+  const isCurrent = useDeferredValue(useIsResultCurrent());
   if (!stair) return null;
   return (
     <View
@@ -66,12 +44,3 @@ export function ChecksSection({ ref }: { ref: Ref<View> }) {
     </View>
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  panel: {
-    gap: 6,
-    padding: SPACING.margin,
-    borderRadius: RADII.card,
-    backgroundColor: palette.panel,
-  },
-}));

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { findTargetForRiserCount, setFieldValue } from '../../../domain/project/projectEdits';
@@ -17,11 +18,12 @@ export function RiserStepper() {
 function StepButton({ label, countChange }: { label: string; countChange: number }) {
   const { haptics } = useServices();
   const editor = useEditorStore();
-  const isCurrent = useIsResultCurrent();
   const hasTarget = useEditor((state) => findTarget(state, countChange) !== null);
+  const isEnabled = useDeferredValue(useIsResultCurrent() && hasTarget);
 
   function changeRiserCount() {
     const targetMm = findTarget(editor.getState(), countChange);
+    if (targetMm === null) return;
     haptics.signalSelection();
     editor.getState().applyEdit((project) => setFieldValue(project, 'targetRiserMm', targetMm));
   }
@@ -30,7 +32,7 @@ function StepButton({ label, countChange }: { label: string; countChange: number
     <Button
       variant="onPanel"
       label={label}
-      disabled={!hasTarget || !isCurrent}
+      disabled={!isEnabled}
       onPress={changeRiserCount}
       style={styles.button}
     />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Prose } from '../../../components/ui/Prose';
 import { findRunRemedy } from '../../../domain/codes/fixes';
@@ -6,13 +7,13 @@ import { useDisplayedStair, useLengthFormat } from '../../../store/storeHooks';
 import { RemedyView } from '../results/RemedyView';
 
 export function OpeningOutcome() {
-  const stair = useDisplayedStair();
+  const stair = useDeferredValue(useDisplayedStair());
   const format = useLengthFormat();
   return <Outcome text={stair && describeOpening(stair, format)} />;
 }
 
 export function RunOutcome() {
-  const stair = useDisplayedStair();
+  const stair = useDeferredValue(useDisplayedStair());
   const format = useLengthFormat();
   const remedy = stair && findRunRemedy(stair, format);
   return (
