@@ -16,7 +16,10 @@ function createPlatformProject(platform) {
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro bundles this library's source. Its prebuilt copy has no compiled worklets.
     moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

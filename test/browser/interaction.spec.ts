@@ -50,6 +50,16 @@ test.describe('the keypad', () => {
     await expect(getField(page, 'Total rise')).toHaveValue('105');
   });
 
+  test('Enter on a hardware keyboard selects the value of the next field', async ({
+    page,
+    launchApp,
+  }) => {
+    await launchApp();
+    await tapButton(page, 'New project');
+    await page.keyboard.type('105\n10.5');
+    await expect(getField(page, 'Going')).toHaveValue('10.5');
+  });
+
   test('never hides the focused field on a small phone', async ({ page, openTestProject }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await openTestProject();
@@ -69,11 +79,15 @@ test.describe('the keypad', () => {
     }
   });
 
-  test('keeps a low field in sight when it opens', async ({ page, openTestProject }) => {
+  test('keeps a low field visible while the results above it grow', async ({
+    page,
+    openTestProject,
+  }) => {
     await openTestProject();
     await tapButton(page, 'Site conditions');
     await getField(page, 'Available run').tap();
     await tapKeys(page, '9', '0');
+    await page.getByText("It doesn't fit").waitFor();
     await expect(getField(page, 'Available run')).toBeInViewport({ ratio: 0.99 });
   });
 });

@@ -14,6 +14,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// Reanimated cannot measure under Jest. Null is what it returns for a view without a layout.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: jest.fn(() => null),
+}));
+
 // The preset's views never call back, so no popover could open.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 844);
 

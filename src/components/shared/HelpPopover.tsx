@@ -62,11 +62,13 @@ export function HelpPopover({
         <View
           style={[styles.arrow, isBelow ? styles.arrowUp : styles.arrowDown, { left: arrowLeft }]}
         />
-        <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="rowTitle" color="onCapsule">
-            {title}
-          </AppText>
-          <Prose color="onCapsule">{text}</Prose>
+        <ScrollView>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.content}>
+            <AppText role="heading" variant="rowTitle" color="onCapsule">
+              {title}
+            </AppText>
+            <Prose color="onCapsule">{text}</Prose>
+          </Pressable>
         </ScrollView>
       </View>
     </View>

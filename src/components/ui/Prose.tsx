@@ -21,5 +21,5 @@ export function Prose({ children, ...props }: AppTextProps & { children: string 
 }
 
 const styles = StyleSheet.create({
-  number: { fontFamily: FONTS.mono, letterSpacing: -0.5 },
+  number: { fontFamily: FONTS.mono, letterSpacing: -0.2 },
 });

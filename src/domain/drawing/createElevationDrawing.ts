@@ -15,8 +15,9 @@ import { locateSite, type ElevationSite } from './elevationSite';
 import { createLabelLayout } from './labelLayout';
 import { fitProjection } from './projection';
 
-/** A lower frame has no room for dimensions, and shows the stair alone. */
+/** A lower or narrower frame has no room for dimensions, and shows the stair alone. */
 export const MIN_DIMENSIONED_HEIGHT = 170;
+const MIN_DIMENSIONED_WIDTH = 250;
 
 const NO_RESERVED_CORNER: Size = { width: 0, height: 0 };
 
@@ -28,7 +29,8 @@ export function createElevationDrawing(
   reservedCorner = NO_RESERVED_CORNER,
 ): Drawing {
   const site = locateSite(stair);
-  const isDimensioned = frame.height >= MIN_DIMENSIONED_HEIGHT;
+  const isDimensioned =
+    frame.height >= MIN_DIMENSIONED_HEIGHT && frame.width >= MIN_DIMENSIONED_WIDTH;
   const area = isDimensioned
     ? getDimensionedArea(stair, site, format, frame, reservedCorner)
     : { x: 12, y: 8, width: frame.width - 36, height: frame.height - 18 };
@@ -37,12 +39,13 @@ export function createElevationDrawing(
   if (!isDimensioned) return { ...frame, shapes, labels: [] };
 
   const context = { stair, site, projection, format };
-  const layout = createLabelLayout(
-    frame,
-    [getRectangleCorners(0, 0, reservedCorner.width, reservedCorner.height)],
-    [getFlightHull(stair, projection)],
-  );
+  const layout = createLabelLayout(frame, [
+    getRectangleCorners(0, 0, reservedCorner.width, reservedCorner.height),
+  ]);
+  layout.avoidArea(getFlightHull(stair, projection));
   shapes.push(drawGuides(context), ...drawDimensions(listDimensions(context), layout));
+  const floorY = projection.project({ x: 0, y: 0 }).y;
+  layout.avoidArea(getRectangleCorners(0, floorY, frame.width, frame.height));
   listStringerLabels(context).forEach(layout.addLabelIfClear);
   return { ...frame, shapes, labels: layout.labels };
 }

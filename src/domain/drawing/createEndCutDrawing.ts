@@ -51,7 +51,7 @@ export function createEndCutDrawing(
   );
   const toFrame = (point: Point) => project(toBoardPoint(stair, point));
 
-  const layout = createLabelLayout(frame, [], []);
+  const layout = createLabelLayout(frame);
   const ticks: Point[][] = [];
   for (let number = 0; number <= stair.treadCount + 1; number += 1) {
     const position = project({ x: number * stair.stepDiagonalMm, y: 0 });

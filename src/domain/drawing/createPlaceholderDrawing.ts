@@ -39,7 +39,7 @@ export function createPlaceholderDrawing(frame: Size, margin: number): Drawing {
   );
   const toFrame = ([x, y]: readonly [number, number]) =>
     project({ x, y: y * RISER_TO_GOING_RATIO });
-  const layout = createLabelLayout(frame, [], []);
+  const layout = createLabelLayout(frame);
   const riseShapes = drawDimensions(
     [
       {

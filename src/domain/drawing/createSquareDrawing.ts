@@ -52,7 +52,8 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
   );
   const graduations = listGraduations(format, toBoardPoint).map((line) => line.map(project));
 
-  const layout = createLabelLayout(frame, [], [[bladeMark, heel, tongueMark].map(project)]);
+  const layout = createLabelLayout(frame);
+  layout.avoidArea(getNotch(0));
   const toText = (valueMm: number) => formatLength(valueMm, format);
   const dimensionShapes = drawDimensions(
     [

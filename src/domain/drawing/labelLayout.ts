@@ -23,12 +23,13 @@ const MAX_DETOUR = 54;
 
 /**
  * Positions labels inside `frame`, in the order added. Each takes the free position nearest to its
- * preferred one. No label covers another or one of `reservedAreas`; a label covers one of
- * `avoidedAreas` only if nothing nearby is free. All areas are convex polygons.
+ * preferred one. No label covers another or one of `reservedAreas`; a label covers an
+ * avoided area only if nothing nearby is free. All areas are convex polygons.
  */
-export function createLabelLayout(frame: Size, reservedAreas: Point[][], avoidedAreas: Point[][]) {
+export function createLabelLayout(frame: Size, reservedAreas: Point[][] = []) {
   const labels: Label[] = [];
   const occupiedAreas = [...reservedAreas];
+  const avoidedAreas: Point[][] = [];
 
   function findClearCenter(request: LabelRequest): Point | null {
     return findFreeCenter(frame, request, [...occupiedAreas, ...avoidedAreas], MAX_DETOUR);
@@ -56,7 +57,11 @@ export function createLabelLayout(frame: Size, reservedAreas: Point[][], avoided
     if (center) insertLabel(request, center);
   }
 
-  return { labels, addLabel, addLabelIfClear };
+  function avoidArea(area: Point[]): void {
+    avoidedAreas.push(area);
+  }
+
+  return { labels, addLabel, addLabelIfClear, avoidArea };
 }
 
 /** Returns the corners of the label and its clearance, centred on the origin. */

@@ -62,6 +62,6 @@ export function describeFieldFailure(
     case 'unreadable':
       return isMetric
         ? "That isn't a length. Enter a number of millimetres."
-        : `That isn't a length. Write it like 10, 10 1/2 or 8' 9".`;
+        : `That isn't a length. Write it like 10", 10 1/2" or 8' 9".`;
   }
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { screenStyles } from '../../components/ui/Screen';
 import { useAppSize, useMeasuredSize } from '../../lib/layoutHooks';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../lib/theme';
+import { useEditor } from '../../store/storeHooks';
 import { DiagramCard } from './diagram/DiagramCard';
 import { CodePicker } from './fields/CodePicker';
 import { PrimaryFields } from './fields/PrimaryFields';
@@ -14,6 +15,8 @@ import { SiteConditions } from './site/SiteConditions';
 
 const MIN_TABLET_WIDTH = 700;
 const MAX_PHONE_DIAGRAM_HEIGHT = 260;
+/** The opening and the available run each add a row of dimensions to the diagram. */
+const SITE_DIMENSIONS_HEIGHT = 48;
 const MIN_DIAGRAM_HEIGHT = 64;
 /** Left to the form when a keyboard is open: one field with its error message. */
 const MIN_FORM_HEIGHT = 150;
@@ -24,14 +27,22 @@ export function CalculatorBody() {
   const { size, onLayout } = useMeasuredSize(appSize);
   const revealRef = useRef<RevealView>(null);
   const checksRef = useRef<View>(null);
-  const showChecks = () => revealRef.current?.(checksRef.current);
+  const showChecks = () => checksRef.current && revealRef.current?.(checksRef.current);
+
+  const hasSiteDimensions = useEditor(
+    ({ session: { project } }) =>
+      project.upperFloorThicknessMm !== null || project.availableRunMm !== null,
+  );
 
   const isTablet = appSize.width >= MIN_TABLET_WIDTH;
   const formWidth =
     Math.min(isTablet ? appSize.width / 2 : appSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.margin;
   const tabletPaneWidth = appSize.width / 2 - SPACING.margin;
+  const preferredDiagramHeight =
+    Math.min(MAX_PHONE_DIAGRAM_HEIGHT, appSize.height * 0.34) +
+    (hasSiteDimensions ? SITE_DIMENSIONS_HEIGHT : 0);
   const phoneDiagramHeight = Math.floor(
-    Math.min(MAX_PHONE_DIAGRAM_HEIGHT, appSize.height * 0.34, size.height - MIN_FORM_HEIGHT),
+    Math.min(preferredDiagramHeight, size.height - MIN_FORM_HEIGHT),
   );
 
   return (

@@ -3,7 +3,6 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
-  useState,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -13,41 +12,65 @@ import { SPACING } from '../../lib/theme';
 import { useRequiredContext } from '../../lib/useRequiredContext';
 
 /** Scrolls the least distance that shows `view`. If it is too tall, its top is shown. */
-export type RevealView = (view: View | null) => void;
+export type RevealView = (view: View) => void;
+
+/** Keeps `view` visible until the returned function is called. */
+type TrackView = (view: View) => () => void;
 
 const REVEAL_MARGIN = 6;
 
-const RevealContext = createContext<RevealView | null>(null);
+const TrackingContext = createContext<TrackView | null>(null);
 
-/** Returns a ref for a view that stays in sight while `isActive`, also as `error` resizes it. */
-export function useRevealedView(isActive: boolean, error: string | null) {
-  const revealView = useRequiredContext(RevealContext, 'RevealContext');
+/** Returns a ref for a view that stays visible while `isActive`. */
+export function useTrackedView(isActive: boolean) {
+  const trackView = useRequiredContext(TrackingContext, 'TrackingContext');
   const viewRef = useRef<View>(null);
-  // `revealView` changes with the visible height, so this also runs when a keyboard opens.
   useEffect(() => {
-    if (isActive) revealView(viewRef.current);
-  }, [isActive, error, revealView]);
+    if (isActive && viewRef.current) return trackView(viewRef.current);
+  }, [isActive, trackView]);
   return viewRef;
 }
 
+/** Keeps the active field visible when a keyboard opens or the results above it change height. */
 export function FormScrollView({ children, ref }: { children: ReactNode; ref: Ref<RevealView> }) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
-  const [visibleHeight, setVisibleHeight] = useState(0);
+  const visibleHeight = useRef(0);
+  const tracked = useRef<{ view: View; top: number | null } | null>(null);
 
   const revealView: RevealView = (view) => {
-    if (!view || !contentRef.current) return;
+    if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_x, top, _width, height) => {
-      const lowestOffset = top + height + REVEAL_MARGIN - visibleHeight;
-      const y = Math.min(Math.max(scrollOffset.current, lowestOffset), top - REVEAL_MARGIN);
-      if (y !== scrollOffset.current) scrollRef.current?.scrollTo({ y, animated: false });
+      let offset = scrollOffset.current;
+      if (tracked.current?.view === view) {
+        // Scrolling by as much as the view has moved keeps it still on the screen.
+        offset += top - (tracked.current.top ?? top);
+        tracked.current.top = top;
+      }
+      const lowestOffset = top + height + REVEAL_MARGIN - visibleHeight.current;
+      const y = Math.min(Math.max(offset, lowestOffset, 0), top - REVEAL_MARGIN);
+      if (y === scrollOffset.current) return;
+      scrollOffset.current = y;
+      scrollRef.current?.scrollTo({ y, animated: false });
     });
   };
   useImperativeHandle(ref, () => revealView);
 
+  const trackView: TrackView = (view) => {
+    tracked.current = { view, top: null };
+    revealView(view);
+    return () => {
+      if (tracked.current?.view === view) tracked.current = null;
+    };
+  };
+
+  function revealTrackedView() {
+    if (tracked.current) revealView(tracked.current.view);
+  }
+
   return (
-    <RevealContext value={revealView}>
+    <TrackingContext value={trackView}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="always"
@@ -55,7 +78,11 @@ export function FormScrollView({ children, ref }: { children: ReactNode; ref: Re
         onScroll={(event) => {
           scrollOffset.current = event.nativeEvent.contentOffset.y;
         }}
-        onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+        onLayout={(event) => {
+          visibleHeight.current = event.nativeEvent.layout.height;
+          revealTrackedView();
+        }}
+        onContentSizeChange={revealTrackedView}
         style={screenStyles.fill}
       >
         <View
@@ -66,7 +93,7 @@ export function FormScrollView({ children, ref }: { children: ReactNode; ref: Re
           {children}
         </View>
       </ScrollView>
-    </RevealContext>
+    </TrackingContext>
   );
 }
 

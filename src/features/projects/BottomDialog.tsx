@@ -27,7 +27,7 @@ export function BottomDialog({ children, onRequestClose, isClosedByScrim }: Bott
         {isClosedByScrim && (
           <Pressable
             accessible={false}
-            focusable={false}
+            tabIndex={-1}
             onPress={onRequestClose}
             style={StyleSheet.absoluteFill}
           />

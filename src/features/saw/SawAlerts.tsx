@@ -3,7 +3,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Prose } from '../../components/ui/Prose';
 import type { LengthFormat } from '../../domain/length/units';
 import { getFailureAdvisory, listWarnings } from '../../domain/report/advisories';
-import { describeSiteConditions } from '../../domain/report/describeSiteConditions';
+import { abbreviateSiteConditions } from '../../domain/report/describeSiteConditions';
 import type { Stair } from '../../domain/stair/types';
 import { MIN_TOUCH_TARGET } from '../../lib/theme';
 
@@ -11,10 +11,10 @@ import { MIN_TOUCH_TARGET } from '../../lib/theme';
 export function SawAlerts({ stair, format }: { stair: Stair; format: LengthFormat }) {
   const failure = getFailureAdvisory(stair);
   const warnings = listWarnings(stair, format).map((warning) => warning.title);
-  const siteSummary = describeSiteConditions(stair.input, format);
+  const siteSummary = abbreviateSiteConditions(stair.input, format);
   return (
     <View style={styles.alerts}>
-      {failure && <AlertLine kind="fail" text={`${failure.title}. ${failure.text}`} />}
+      {failure && <AlertLine kind="fail" text={failure.title} />}
       {warnings.length > 0 && <AlertLine kind="warning" text={warnings.join(' · ')} />}
       {siteSummary !== null && (
         <Prose variant="detail" color="mutedText">

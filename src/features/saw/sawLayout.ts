@@ -13,7 +13,7 @@ export function getSawLayout({ width, height }: Size) {
   const isLandscape = width > height;
   const contentWidth = width - 2 * SAW_MARGIN;
   const figuresWidth = isLandscape
-    ? Math.min(contentWidth * 0.66, Math.max(358, contentWidth / 2))
+    ? Math.min(contentWidth * 0.68, Math.max(358, contentWidth / 2))
     : contentWidth;
   const figuresHeight = isLandscape ? height : height * 0.58;
   const maxFigureSize = Math.min(

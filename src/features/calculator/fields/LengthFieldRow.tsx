@@ -4,7 +4,7 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { LENGTH_FIELDS, type LengthFieldId } from '../../../domain/project/lengthFields';
 import { useFontScale, useIsTextLarge } from '../../../lib/layoutHooks';
 import { createStyleHook, FIGURE_SIZES, MIN_TOUCH_TARGET, RADII } from '../../../lib/theme';
-import { useRevealedView } from '../FormScrollView';
+import { useTrackedView } from '../FormScrollView';
 import { FieldLabel } from './FieldLabel';
 import { FieldNote } from './FieldNote';
 import { LengthInput } from './LengthInput';
@@ -22,7 +22,7 @@ export function LengthFieldRow({
 }) {
   const styles = useStyles();
   const field = useLengthField(fieldId);
-  const viewRef = useRevealedView(field.isActive, field.error);
+  const viewRef = useTrackedView(field.isActive);
   const isTextLarge = useIsTextLarge();
   const width = INPUT_WIDTH * useFontScale();
   const { label, helpKey } = LENGTH_FIELDS[fieldId];

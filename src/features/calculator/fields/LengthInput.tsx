@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
+import type { TextSelection } from '../../../domain/input/keypadEditing';
 import { toSpokenText } from '../../../domain/length/measurementText';
 import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
 import { clampValue } from '../../../domain/tolerance';
@@ -49,6 +50,12 @@ export function LengthInput({ field, textWidth, maxFontSize, style }: LengthInpu
     });
   }
 
+  function recordSelection(selection: TextSelection) {
+    // Reads the store and not `isActive`: this event can follow the one that left the field.
+    if (editor.getState().session.activeFieldId !== fieldId) return;
+    formUi.setState({ selection, isSelectionFromInput: true });
+  }
+
   const glyphCount = Math.max(text.length, 1);
   const fittedSize = textWidth / (glyphCount * MONO_GLYPH_WIDTH * useFontScale());
   const textStyle = {
@@ -75,9 +82,7 @@ export function LengthInput({ field, textWidth, maxFontSize, style }: LengthInpu
       submitBehavior="submit"
       onFocus={() => editor.getState().activateField(fieldId)}
       onChangeText={enterText}
-      onSelectionChange={({ nativeEvent: { selection } }) => {
-        if (isActive) formUi.setState({ selection, isSelectionFromInput: true });
-      }}
+      onSelectionChange={(event) => recordSelection(event.nativeEvent.selection)}
       onSubmitEditing={activateNextField}
       style={[styles.input, textStyle, style]}
     />

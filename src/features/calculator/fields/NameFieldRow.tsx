@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../../components/ui/TextField';
 import { parseProjectName } from '../../../domain/project/projectName';
 import { useEditor } from '../../../store/storeHooks';
-import { useRevealedView } from '../FormScrollView';
+import { useTrackedView } from '../FormScrollView';
 import { FieldLabel } from './FieldLabel';
 
 export function NameFieldRow() {
@@ -15,7 +15,7 @@ export function NameFieldRow() {
   const [isFocused, setIsFocused] = useState(false);
   const parsed = parseProjectName(text);
   const error = parsed.ok ? null : parsed.message;
-  const viewRef = useRevealedView(isFocused, error);
+  const viewRef = useTrackedView(isFocused);
 
   function startEditing() {
     activateField(null);

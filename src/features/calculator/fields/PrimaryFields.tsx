@@ -8,7 +8,7 @@ import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
 import { useIsTextLarge } from '../../../lib/layoutHooks';
 import { createStyleHook, FIGURE_SIZES, MIN_TOUCH_TARGET } from '../../../lib/theme';
 import { useEditor, useLengthFormat } from '../../../store/storeHooks';
-import { useRevealedView } from '../FormScrollView';
+import { useTrackedView } from '../FormScrollView';
 import { FieldNote } from './FieldNote';
 import { LengthInput } from './LengthInput';
 import { useLengthField, type LengthFieldView } from './useLengthField';
@@ -23,10 +23,7 @@ export function PrimaryFields({ width }: { width: number }) {
   const totalRise = useLengthField('totalRiseMm');
   const going = useLengthField('goingMm');
   const totalRiseMm = useEditor((state) => state.session.project.totalRiseMm);
-  const viewRef = useRevealedView(
-    totalRise.isActive || going.isActive,
-    totalRise.error ?? going.error,
-  );
+  const viewRef = useTrackedView(totalRise.isActive || going.isActive);
   const cardWidth = useIsTextLarge() ? width : Math.floor((width - CARD_GAP) / 2);
 
   // The total rise has no default, so its note is its length in feet or how to measure it.
