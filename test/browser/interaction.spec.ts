@@ -101,6 +101,13 @@ test.describe('the diagram', () => {
     expect((await readViewBox(page)).width).toBeLessThan(before.width);
   });
 
+  test('a pinch keeps the label between the fingers where it was', async ({ page }) => {
+    const before = await getCenter(getLabel(page, 'Going'));
+    await zoomIn(page, getLabel(page, 'Going'));
+    const after = await getCenter(getLabel(page, 'Going'));
+    expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(15);
+  });
+
   test('a pan moves the zoomed view against the finger', async ({ page }) => {
     await zoomIn(page, getDiagram(page));
     const before = await readViewBox(page);

@@ -16,7 +16,7 @@ export const formatArbitrary = fc.record({
 });
 
 /** Uniform over the range of the field, in hundredths of a millimetre. */
-export function createLengthArbitrary(fieldId) {
+function createLengthArbitrary(fieldId) {
   const { minMm, maxMm } = LENGTH_FIELDS[fieldId];
   return fc.integer({ min: minMm * 100, max: maxMm * 100 }).map((value) => value / 100);
 }

@@ -9,7 +9,7 @@ export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export function setWindowSize(width, height, fontScale = 1) {
+function setWindowSize(width, height, fontScale = 1) {
   const size = { width, height, fontScale, scale: 3 };
   Dimensions.set({ window: size, screen: size });
 }

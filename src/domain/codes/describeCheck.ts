@@ -7,7 +7,7 @@ import { isInRange, roundToInteger } from '../tolerance';
 import { BUILDING_CODES, type CheckRule } from './buildingCodes';
 import type { Check, CheckStatus } from './checks';
 
-export const RULE_LABELS: Record<CheckRule, string> = {
+const RULE_LABELS: Record<CheckRule, string> = {
   riser: 'Riser',
   going: 'Going',
   twoRPlusT: '2R+T',

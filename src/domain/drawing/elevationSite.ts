@@ -1,6 +1,6 @@
 import type { Point } from '../geometry';
 import { getNosingOffsetMm } from '../stair/siteConditions';
-import { isHeadroomFromOpening } from '../stair/stairQueries';
+import { getCheckedHeadroomMm, isHeadroomFromOpening } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { clampValue } from '../tolerance';
 import type { Bounds } from './projection';
@@ -35,17 +35,7 @@ export function locateSite(stair: Stair): ElevationSite {
     Math.min(firstNosingX, opening?.edgeX ?? 0, runLimitX ?? 0),
   );
 
-  const valueMm = stair.checks.find((check) => check.rule === 'headroom')?.value ?? null;
-  let headroom: ElevationSite['headroom'] = null;
-  if (valueMm !== null) {
-    const x =
-      opening && isHeadroomFromOpening(stair) ? Math.max(opening.edgeX, minX) : firstNosingX;
-    const y = getNosingLineY(stair, x);
-    const topY = isHeadroomFromOpening(stair)
-      ? y + valueMm
-      : y + Math.min(valueMm, MAX_HEADROOM_DRAWN_MM);
-    headroom = { valueMm, bottom: { x, y }, top: { x, y: topY } };
-  }
+  const headroom = locateHeadroom(stair, Math.max(opening?.edgeX ?? minX, minX));
 
   const bounds = {
     minX: Math.min(minX, stair.totalRunMm - MIN_BOUNDS_SIZE_MM),
@@ -54,6 +44,17 @@ export function locateSite(stair: Stair): ElevationSite {
     maxY: Math.max(totalRiseMm, headroom?.top.y ?? 0, MIN_BOUNDS_SIZE_MM),
   };
   return { ceilingY, opening, runLimitX, headroom, bounds };
+}
+
+/** Headroom from the opening stands under its edge. A typed one stands on the first nosing. */
+function locateHeadroom(stair: Stair, openingEdgeX: number): ElevationSite['headroom'] {
+  const valueMm = getCheckedHeadroomMm(stair);
+  if (valueMm === null) return null;
+  const isAtOpening = isHeadroomFromOpening(stair);
+  const x = isAtOpening ? openingEdgeX : -getNosingOffsetMm(stair.input);
+  const y = getNosingLineY(stair, x);
+  const drawnMm = isAtOpening ? valueMm : Math.min(valueMm, MAX_HEADROOM_DRAWN_MM);
+  return { valueMm, bottom: { x, y }, top: { x, y: y + drawnMm } };
 }
 
 /** Height of the line through the nosings, limited to the two floors. */

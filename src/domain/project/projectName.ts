@@ -1,4 +1,4 @@
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const DEFAULT_NAME_PATTERN = /^Stair (\d{1,9})$/;
 const COPY_SUFFIX_PATTERN = / copy(?: \d+)?$/;

@@ -26,6 +26,11 @@ export function getRunShortfallMm(stair: Stair): number | null {
   return stair.spareRunMm !== null && isBelow(stair.spareRunMm, 0) ? -stair.spareRunMm : null;
 }
 
+/** Returns the value that the headroom check used, or null if the headroom is unknown. */
+export function getCheckedHeadroomMm(stair: Stair): number | null {
+  return stair.checks.find((check) => check.rule === 'headroom')?.value ?? null;
+}
+
 /** True when the headroom check uses the value at the opening and not a lower typed one. */
 export function isHeadroomFromOpening({ openingHeadroomMm, input }: Stair): boolean {
   if (openingHeadroomMm === null) return false;

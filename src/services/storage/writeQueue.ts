@@ -1,4 +1,4 @@
-export const AUTOSAVE_DELAY_MS = 500;
+const AUTOSAVE_DELAY_MS = 500;
 
 type Write = () => Promise<void>;
 

@@ -7,6 +7,7 @@ import { getFailingRules } from '../../../domain/codes/checks';
 import type { Size } from '../../../domain/geometry';
 import { findFieldWithShownFailure } from '../../../domain/input/editSession';
 import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
+import { getCheckedHeadroomMm } from '../../../domain/stair/stairQueries';
 import type { Stair } from '../../../domain/stair/types';
 import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '../../../lib/theme';
 import { useEditor } from '../../../store/storeHooks';
@@ -81,7 +82,7 @@ function Chip({ status, text, note, onPress }: ChipProps) {
 }
 
 function isHeadroomChecked(stair: Stair): boolean {
-  return stair.checks.some((check) => check.rule === 'headroom' && check.status !== 'na');
+  return getCheckedHeadroomMm(stair) !== null;
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { INITIAL_VIEWPORT, panViewport, zoomViewport } from '../../../domain/drawing/viewport';
@@ -12,22 +12,28 @@ import type { Size } from '../../../domain/geometry';
 export function useZoomGestures(frame: Size) {
   const [viewport, setViewport] = useState(INITIAL_VIEWPORT);
   const liveViewport = useSharedValue(INITIAL_VIEWPORT);
+  const focal = useSharedValue({ x: 0, y: 0 });
   const previousFocal = useSharedValue({ x: 0, y: 0 });
 
+  // The pinch event's own focal point jumps to the remaining finger when the other one lifts.
+  const trackFocal = ({ allTouches: [first, second] }: GestureTouchEvent) => {
+    'worklet';
+    if (first && second) focal.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+  };
+
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => {
+    .onTouchesDown(trackFocal)
+    .onTouchesMove(trackFocal)
+    .onStart(() => {
       'worklet';
-      previousFocal.set({ x: focalX, y: focalY });
+      previousFocal.set(focal.get());
     })
-    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+    .onChange(({ scaleChange }) => {
       'worklet';
-      // When one finger lifts, the focal point jumps to the other.
-      if (numberOfPointers < 2) return;
-      const focal = { x: focalX, y: focalY };
       liveViewport.set(
-        zoomViewport(liveViewport.get(), scaleChange, previousFocal.get(), focal, frame),
+        zoomViewport(liveViewport.get(), scaleChange, previousFocal.get(), focal.get(), frame),
       );
-      previousFocal.set(focal);
+      previousFocal.set(focal.get());
     })
     .onEnd(() => {
       'worklet';

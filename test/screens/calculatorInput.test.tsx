@@ -1,0 +1,110 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { FAILURE_DELAY_MS } from '../../src/store/editorStore';
+import { pressAndroidBack } from '../support/pressAndroidBack';
+import {
+  advanceTime,
+  enterLength,
+  expectText,
+  getButton,
+  getCutFigure,
+  getField,
+  getGroup,
+  launchApp,
+  openTestProject,
+  pressButton,
+  pressKeys,
+  typeText,
+} from '../support/renderApp';
+
+const RESULT_ACTIONS = ['Show at Saw', 'Lumber', 'Square', 'Export PDF'];
+const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+
+describe('the keypad', () => {
+  test('reaches the cut numbers in five taps', async () => {
+    await launchApp();
+    await pressButton('New project');
+    await pressKeys('1', '0', '5', 'Done');
+    expectText(getCutFigure('Riser height'), '7 1/2"');
+  });
+
+  test('echoes how it read feet and inches', async () => {
+    await launchApp();
+    await pressButton('New project');
+    await pressKeys('8', 'ft', '9');
+    expect(screen.getByText('= 105"')).toBeOnTheScreen();
+    expect(getGroup('Keypad').getByText('14 risers at 7 1/2"')).toBeOnTheScreen();
+  });
+
+  test('replaces the value of a field that has just been focused', async () => {
+    await openTestProject();
+    fireEvent(getField('Total rise'), 'focus');
+    await pressKeys('9', '6', '1/2');
+    expect(getField('Total rise')).toHaveDisplayValue('96 1/2');
+  });
+
+  test('inserts at the caret that the input reports', async () => {
+    await openTestProject();
+    await typeText('Total rise', '15');
+    fireEvent(getField('Total rise'), 'selectionChange', {
+      nativeEvent: { selection: { start: 1, end: 1 } },
+    });
+    await pressKeys('0');
+    expect(getField('Total rise')).toHaveDisplayValue('105');
+  });
+
+  test('steps the next field by the chosen precision', async () => {
+    await openTestProject();
+    fireEvent(getField('Total rise'), 'focus');
+    await pressKeys('Next', '+1/16');
+    expect(getField('Going')).toHaveDisplayValue('10 1/16"');
+  });
+
+  test('has no fraction or unit keys in metric', async () => {
+    await openTestProject({ units: 'metric' });
+    fireEvent(getField('Going'), 'focus');
+    expect(getGroup('Keypad').queryAllByLabelText(/^(ft|in|space|\.|.*\/.*)$/)).toEqual([]);
+  });
+
+  testOnAndroid("closes on Android's back button before the screen does", async () => {
+    await openTestProject();
+    fireEvent(getField('Going'), 'focus');
+    await pressAndroidBack();
+    expect(getButton('Show at Saw')).toBeOnTheScreen();
+  });
+});
+
+describe('invalid input', () => {
+  test('gets its message after a pause if more typing could complete it', async () => {
+    await openTestProject();
+    await typeText('Total rise', '96 1/');
+    expect(screen.queryByRole('alert')).toBeNull();
+    await advanceTime(FAILURE_DELAY_MS);
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
+
+  test('keeps the last result, and disables every way to cut from it', async () => {
+    await openTestProject();
+    await enterLength('Going', '9/0');
+    expectText(getCutFigure('Going'), '10"');
+    RESULT_ACTIONS.forEach((name) => expect(getButton(name)).toBeDisabled());
+  });
+
+  test('clears the result if the total rise is out of range', async () => {
+    await openTestProject({ units: 'metric' });
+    await enterLength('Total rise', '7000');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Total rise must be from 150 mm to 6000 mm.',
+    );
+    expect(getCutFigure('Riser height')).toHaveAccessibleName('Riser height, –');
+  });
+
+  test('in the name leaves the earlier name stored', async () => {
+    const { readRecord } = await openTestProject();
+    await typeText('Project name', 'B');
+    fireEvent.changeText(getField('Project name'), '');
+    await advanceTime(500);
+    expect(screen.getByRole('alert')).toHaveTextContent('Give the project a name.');
+    expect(readRecord().name).toBe('Basement');
+  });
+});
