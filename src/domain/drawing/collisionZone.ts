@@ -21,7 +21,9 @@ const COORDINATE_AXES: Point[] = [
  * their projections onto every edge normal do. Projecting once makes each later test cheap.
  */
 export function getCollisionZone(outline: Point[], obstacle: Point[]): CollisionZone {
-  const axes = COORDINATE_AXES.concat(listSlopedNormals(outline), listSlopedNormals(obstacle));
+  const axes = [...COORDINATE_AXES];
+  addSlopedNormals(axes, outline);
+  addSlopedNormals(axes, obstacle);
   return axes.map((axis) => {
     const moving = projectPolygon(outline, axis);
     const fixed = projectPolygon(obstacle, axis);
@@ -41,16 +43,14 @@ function isInZone({ x, y }: Point, zone: CollisionZone): boolean {
   return true;
 }
 
-function listSlopedNormals(polygon: Point[]): Point[] {
-  const normals: Point[] = [];
+function addSlopedNormals(axes: Point[], polygon: Point[]): void {
   let start = polygon.at(-1);
   for (const end of polygon) {
     if (start && start.x !== end.x && start.y !== end.y) {
-      normals.push({ x: end.y - start.y, y: start.x - end.x });
+      axes.push({ x: end.y - start.y, y: start.x - end.x });
     }
     start = end;
   }
-  return normals;
 }
 
 function projectPolygon(polygon: Point[], axis: Point): { min: number; max: number } {

@@ -14,8 +14,8 @@ export type LabelLayout = ReturnType<typeof createLabelLayout>;
 const FRAME_MARGIN = 2;
 const LABEL_CLEARANCE = 1.5;
 const SEARCH_STEP = 6;
-const SEARCH_DIRECTIONS = Array.from({ length: 24 }, (_, index) =>
-  rotatePoint({ x: 0, y: -1 }, index * 15),
+const SEARCH_DIRECTIONS = Array.from({ length: 16 }, (_, index) =>
+  rotatePoint({ x: 0, y: -1 }, index * 22.5),
 );
 
 /** How far a label moves to stay off the avoided areas before it covers them or is omitted. */
@@ -32,7 +32,7 @@ export function createLabelLayout(frame: Size, reservedAreas: Point[][] = []) {
   const avoidedAreas: Point[][] = [];
 
   function findClearCenter(request: LabelRequest): Point | null {
-    return findFreeCenter(frame, request, [...occupiedAreas, ...avoidedAreas], MAX_DETOUR);
+    return findFreeCenter(frame, request, [...avoidedAreas, ...occupiedAreas], MAX_DETOUR);
   }
 
   function insertLabel(request: LabelRequest, center: Point): Label {
@@ -69,9 +69,8 @@ function getOutline({ text, tone, angleDeg = 0 }: LabelRequest): Point[] {
   const { width, height } = measureLabel(text, tone);
   const halfWidth = width / 2 + LABEL_CLEARANCE;
   const halfHeight = height / 2 + LABEL_CLEARANCE;
-  return getRectangleCorners(-halfWidth, -halfHeight, halfWidth, halfHeight).map((corner) =>
-    rotatePoint(corner, angleDeg),
-  );
+  const corners = getRectangleCorners(-halfWidth, -halfHeight, halfWidth, halfHeight);
+  return angleDeg === 0 ? corners : corners.map((corner) => rotatePoint(corner, angleDeg));
 }
 
 /** Searches rings of growing radius around the preferred centre. */
@@ -82,7 +81,7 @@ function findFreeCenter(
   maxRadius: number,
 ): Point | null {
   const outline = getOutline(request);
-  const zones = obstacles.map((obstacle) => getCollisionZone(outline, obstacle));
+
   const bounds = getBounds(outline);
   const centerArea = {
     minX: FRAME_MARGIN - bounds.minX,
@@ -92,6 +91,11 @@ function findFreeCenter(
   };
 
   const start = clampPoint(request.preferredCenter, centerArea);
+  const zones = obstacles
+    .filter((obstacle) =>
+      isNear(getBounds(obstacle), start, bounds.maxX + maxRadius, bounds.maxY + maxRadius),
+    )
+    .map((obstacle) => getCollisionZone(outline, obstacle));
   if (!isInAnyZone(start, zones)) return start;
 
   for (let radius = SEARCH_STEP; radius <= maxRadius; radius += SEARCH_STEP) {
@@ -104,6 +108,15 @@ function findFreeCenter(
     }
   }
   return null;
+}
+
+function isNear(
+  { minX, maxX, minY, maxY }: Bounds,
+  { x, y }: Point,
+  rangeX: number,
+  rangeY: number,
+): boolean {
+  return minX <= x + rangeX && maxX >= x - rangeX && minY <= y + rangeY && maxY >= y - rangeY;
 }
 
 function clampPoint({ x, y }: Point, { minX, maxX, minY, maxY }: Bounds): Point {
