@@ -17,6 +17,8 @@ import { ProjectRow } from './ProjectRow';
 type RowHandlers = Pick<ComponentProps<typeof ProjectRow>, 'onOpen' | 'onShowMenu' | 'onAction'>;
 
 const MIN_COUNT_FOR_SEARCH = 10;
+/** About one row. A swipeable row is costly to mount, and each one off screen delays the launch. */
+const DRAW_DISTANCE = 90;
 
 export function ProjectList({ onOpen, onShowMenu, onAction }: RowHandlers) {
   const styles = useStyles();
@@ -65,6 +67,7 @@ export function ProjectList({ onOpen, onShowMenu, onAction }: RowHandlers) {
         <FlashList
           ref={listRef}
           data={matches}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={(summary) => summary.id}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
