@@ -6,8 +6,7 @@ import { getProjectKey } from '../src/services/storage/storageKeys';
 // User actions on the preview, shared by the browser tests, the screenshots and the benchmark.
 
 const TOUCH_MOVE_COUNT = 12;
-const LONG_PRESS_MS = 750;
-const SWIPE_ANIMATION_MS = 600;
+const RELEASE_DELAY_MS = 200;
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -87,6 +86,8 @@ export async function dragFingers(
     const touchPoints = getTouchPoints(index / TOUCH_MOVE_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  // A moving release starts a fling, and Chromium uses the next tap only to stop that.
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
@@ -111,10 +112,12 @@ export async function swipeLeft(page: Page, target: Locator): Promise<void> {
       { x: x - 70, y },
     ],
   ]);
-  await page.waitForTimeout(SWIPE_ANIMATION_MS);
+  // The row ignores taps on its action while it is still sliding.
+  await (await target.elementHandle())?.waitForElementState('stable');
 }
 
-export async function pressAndHold(page: Page, target: Locator): Promise<void> {
-  const center = await getCenter(target);
-  await dragFingers(page, [[center, center]], () => page.waitForTimeout(LONG_PRESS_MS));
+/** Holds a finger on the row until its menu opens. */
+export async function openRowMenu(page: Page, row: Locator): Promise<void> {
+  const center = await getCenter(row);
+  await dragFingers(page, [[center, center]], () => getButton(page, 'Duplicate').waitFor());
 }

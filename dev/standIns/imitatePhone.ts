@@ -13,7 +13,9 @@ export function imitatePhone(): void {
   document.addEventListener(
     'click',
     (event) => {
-      const overlay = (event.target as Element).closest('[role=dialog], [aria-label="Close help"]');
+      const overlay = (event.target as Element).closest(
+        '[aria-modal], [role=dialog], [aria-label="Close help"]',
+      );
       const isTouch = (event as PointerEvent).pointerType === 'touch';
       if (isTouch && overlay && !overlay.contains(pressedNode)) event.stopPropagation();
     },

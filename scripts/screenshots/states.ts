@@ -14,7 +14,7 @@ import {
   getField,
   getPinchPaths,
   getProjectRow,
-  pressAndHold,
+  openRowMenu,
   swipeLeft,
   tapButton,
   tapKeys,
@@ -85,7 +85,7 @@ const scrollTo =
         element.scrollIntoView();
       });
 const scrollToText = (text: string) => scrollTo((page) => page.getByText(text));
-const openMenu: Step = (page) => pressAndHold(page, getProjectRow(page, 'Back deck'));
+const openMenu: Step = (page) => openRowMenu(page, getProjectRow(page, 'Back deck'));
 const swipeRow: Step = (page) => swipeLeft(page, getProjectRow(page, 'Workshop mezzanine'));
 const openSettings: Step = (page) => page.getByRole('tab', { name: 'Settings' }).tap();
 const search =

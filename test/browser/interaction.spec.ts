@@ -7,7 +7,7 @@ import {
   getField,
   getPinchPaths,
   getProjectRow,
-  pressAndHold,
+  openRowMenu,
   tapButton,
   tapKeys,
 } from '../../scripts/previewDriver';
@@ -157,7 +157,7 @@ test.describe('the diagram', () => {
 
 test('a long press opens the menu, which duplicates the project', async ({ page, launchApp }) => {
   await launchApp([createTestProject()]);
-  await pressAndHold(page, getProjectRow(page, 'Basement'));
+  await openRowMenu(page, getProjectRow(page, 'Basement'));
   await tapButton(page, 'Duplicate');
   await expect(getProjectRow(page, 'Basement copy')).toBeVisible();
 });
