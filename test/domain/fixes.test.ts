@@ -45,6 +45,12 @@ describe('fixes', () => {
     expect(findRuleRemedy(project, 'nosing').fix.label).toBe('Set nosing to 15/16"');
   });
 
+  test('the width fix is the minimum on the display grid', () => {
+    expect(findRuleRemedy(createTestProject({ widthMm: 800 }), 'width').fix.label).toBe(
+      'Set stair width to 36"',
+    );
+  });
+
   test('a rise with no legal riser count says so', () => {
     const remedy = findRuleRemedy(
       createTestProject({ codeId: 'UKPartK', totalRiseMm: 260 }),

@@ -71,11 +71,13 @@ describe('advisories', () => {
     expect(advisories.find(({ kind }) => kind === 'guard').text.includes('11.3.3')).toBe(isCited);
   });
 
-  test('say that the marks set the spacing only for an inexact riser', () => {
+  test('do not warn of drift for an exact riser', () => {
     expect(getRoundingAdvisory(createTestStair(), IMPERIAL)).toBeNull();
-    expect(getRoundingAdvisory(createTestStair({ totalRiseMm: 2660 }), IMPERIAL).title).toContain(
-      'marks',
-    );
+  });
+
+  test('say that the marks set the spacing for an inexact riser', () => {
+    const stair = createTestStair({ totalRiseMm: 2660 });
+    expect(getRoundingAdvisory(stair, IMPERIAL).title).toContain('marks');
   });
 });
 
@@ -85,6 +87,12 @@ describe('site conditions', () => {
     ['flush', 'from 1" to 7 9/16"'],
   ])('with the mount %s, backing is needed %s', (topMount, span) => {
     expect(listMarkingSteps(createTestStair({ topMount }), IMPERIAL).at(-1).text).toContain(span);
+  });
+
+  test('the minimum opening is rounded up', () => {
+    const rows = listSiteRows(createTestStair({ upperFloorThicknessMm: 250 }), METRIC);
+    // The exact length is 3087.07 mm.
+    expect(rows).toContainEqual(expect.objectContaining({ value: '3088 mm' }));
   });
 
   test('a top seat higher than the subfloor is said to be above it', () => {

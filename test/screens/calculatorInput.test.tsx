@@ -83,11 +83,16 @@ describe('invalid input', () => {
     expect(screen.getByRole('alert')).toBeOnTheScreen();
   });
 
-  test('keeps the last result, and disables every way to cut from it', async () => {
+  test('keeps the last result', async () => {
     await openTestProject();
     await enterLength('Going', '9/0');
     expectText(getCutFigure('Going'), '10"');
-    RESULT_ACTIONS.forEach((name) => expect(getButton(name)).toBeDisabled());
+  });
+
+  test.each(RESULT_ACTIONS)('disables %s', async (name) => {
+    await openTestProject();
+    await enterLength('Going', '9/0');
+    expect(getButton(name)).toBeDisabled();
   });
 
   test('clears the result if the total rise is out of range', async () => {

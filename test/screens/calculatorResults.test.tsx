@@ -20,6 +20,14 @@ describe('results', () => {
     expect(getField('Going')).toHaveDisplayValue('10 1/4"');
   });
 
+  test('a units switch and back leaves the stored lengths as they were', async () => {
+    const { readRecord } = await openTestProject({ totalRiseMm: 2451.1 });
+    await selectSegment('Units', 'mm');
+    await selectSegment('Units', 'in');
+    await pressButton('Back');
+    expect(readRecord()).toMatchObject({ totalRiseMm: 2451.1, treadThicknessMm: 25.4 });
+  });
+
   test('one tap adds a riser', async () => {
     await openTestProject();
     await pressButton('One riser more');
@@ -33,10 +41,15 @@ describe('results', () => {
     expectText(getCutFigure('First riser cut'), '6"');
   });
 
-  test('a fix passes its row and gives haptic feedback', async () => {
-    const { haptics } = await openTestProject({ codeId: 'IBC2021' });
+  test('a fix passes its row', async () => {
+    await openTestProject({ codeId: 'IBC2021' });
     await pressButton('Set going to 11"');
     expectText(getCheckRow('Going'), 'Pass');
+  });
+
+  test('a fix gives haptic feedback', async () => {
+    const { haptics } = await openTestProject({ codeId: 'IBC2021' });
+    await pressButton('Set going to 11"');
     expect(haptics.signalFix).toHaveBeenCalledTimes(1);
   });
 

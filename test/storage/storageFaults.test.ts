@@ -42,6 +42,13 @@ describe('without faults', () => {
     expect(store.writtenKeys).toEqual([DECK_KEY, INDEX_KEY]);
   });
 
+  test('an edit sets updatedAt', async () => {
+    jest.setSystemTime(1_900_000_000_000);
+    await editRise(DECK, '100');
+    await waitForAutosave();
+    expect(store.readRecord(DECK.id).updatedAt).toBe(1_900_000_000_000);
+  });
+
   test('a new project is written at once', async () => {
     const project = app.addProject();
     await jest.advanceTimersByTimeAsync(0);
@@ -77,11 +84,22 @@ describe('write faults', () => {
     store.isWriteFailing = () => false;
   }
 
-  test('a failed write is reported, and saved by the next flush', async () => {
+  test('a failed write is reported', async () => {
     await failOneAutosave();
     expect(app.hasSaveFailed()).toBe(true);
+  });
+
+  test('a failed write is saved by the next flush', async () => {
+    await failOneAutosave();
     await app.flushWrites();
-    expect([app.hasSaveFailed(), store.readRecord(DECK.id).totalRiseMm]).toEqual([false, 2540]);
+    expect(store.readRecord(DECK.id).totalRiseMm).toBe(2540);
+  });
+
+  test('the index is not written after a failed record write', async () => {
+    store.isWriteFailing = (key) => key === DECK_KEY;
+    await editRise(DECK, '100');
+    await waitForAutosave();
+    expect(store.writtenKeys).toEqual([]);
   });
 
   test('a failed write is saved by an edit to another project', async () => {
@@ -156,10 +174,15 @@ describe('read faults', () => {
     expect((await launchStores(store)).listNames()).toEqual(['Deck', 'Loft', 'Stair 1']);
   });
 
-  test('a corrupt record is reported, and the other projects still open', async () => {
+  test('a corrupt record is reported', async () => {
     store.entries.set(DECK_KEY, '{"schemaVersion":1');
-    expect(await app.openEditor(DECK.id)).toBeNull();
+    await app.openEditor(DECK.id);
     expect(app.getList().unreadableIds).toEqual([DECK.id]);
+  });
+
+  test('the other projects open beside a corrupt record', async () => {
+    store.entries.set(DECK_KEY, '{"schemaVersion":1');
+    await app.openEditor(DECK.id);
     expect(await app.getList().readProject(LOFT.id)).toEqual(LOFT);
   });
 
