@@ -41,6 +41,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios'] },
   expoConfig,
   {
+    settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': [
         'error',

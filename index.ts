@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
-import { App } from './src/App';
-import { deviceServices } from './src/services/device/deviceServices';
+import { App } from '@/App';
+import { deviceServices } from '@/services/device/deviceServices';
 
 SplashScreen.preventAutoHideAsync();
 

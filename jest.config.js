@@ -6,6 +6,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+const SOURCE_PATHS = { '^@/(.*)$': '<rootDir>/src/$1' };
+
 function createPlatformProject(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
   return {
@@ -16,8 +18,9 @@ function createPlatformProject(platform) {
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver',
-    // Metro bundles this library's source. Its prebuilt copy has no compiled worklets.
     moduleNameMapper: {
+      ...SOURCE_PATHS,
+      // Metro bundles this library's source. Its prebuilt copy has no compiled worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
@@ -35,6 +38,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{domain,storage,configuration}/**/*.test.ts'],
+      moduleNameMapper: SOURCE_PATHS,
       transformIgnorePatterns: ['node_modules/(?!expo/virtual)'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupProperties.ts'],
     },

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { App } from '../src/App';
+import { App } from '@/App';
 import { applyUrlScenario } from './standIns/applyUrlScenario';
 import { imitatePhone } from './standIns/imitatePhone';
 import { previewServices } from './standIns/previewServices';

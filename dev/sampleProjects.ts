@@ -1,8 +1,8 @@
-import type { CodeId } from '../src/domain/codes/buildingCodes';
-import { MM_PER_INCH, type Units } from '../src/domain/length/units';
-import { LENGTH_FIELD_IDS, type LengthFieldId } from '../src/domain/project/lengthFields';
-import { createProject, type Project } from '../src/domain/project/project';
-import { setFieldValue } from '../src/domain/project/projectEdits';
+import type { CodeId } from '@/domain/codes/buildingCodes';
+import { MM_PER_INCH, type Units } from '@/domain/length/units';
+import { LENGTH_FIELD_IDS, type LengthFieldId } from '@/domain/project/lengthFields';
+import { createProject, type Project } from '@/domain/project/project';
+import { setFieldValue } from '@/domain/project/projectEdits';
 
 export interface SampleDefinition
   extends

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Point } from '../src/domain/geometry';
-import type { Project } from '../src/domain/project/project';
-import { getProjectKey } from '../src/services/storage/storageKeys';
+import type { Point } from '@/domain/geometry';
+import type { Project } from '@/domain/project/project';
+import { getProjectKey } from '@/services/storage/storageKeys';
 
 // User actions on the preview, shared by the browser tests, the screenshots and the benchmark.
 

@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import { DARK_PALETTE, LIGHT_PALETTE } from '../src/lib/palettes';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/lib/palettes';
 import { getLaunchOptions } from './chromium';
 
 interface IconDefinition {

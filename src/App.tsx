@@ -4,16 +4,16 @@ import { useEffect, useState } from 'react';
 import { AppState, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FONT_ASSETS } from './lib/fontAssets';
-import { AppSizeContext, useMeasuredSize } from './lib/layoutHooks';
-import { DARK_PALETTE, LIGHT_PALETTE } from './lib/palettes';
-import { PaletteContext } from './lib/theme';
-import { RecoveryBoundary } from './navigation/RecoveryBoundary';
-import { RootNavigator } from './navigation/RootNavigator';
-import type { Services } from './services/services';
-import { ServicesContext } from './services/ServicesContext';
-import { createAppStores } from './store/createAppStores';
-import { StoresContext } from './store/storeHooks';
+import { FONT_ASSETS } from '@/lib/fontAssets';
+import { AppSizeContext, useMeasuredSize } from '@/lib/layoutHooks';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/lib/palettes';
+import { PaletteContext } from '@/lib/theme';
+import { RecoveryBoundary } from '@/navigation/RecoveryBoundary';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/services/ServicesContext';
+import { createAppStores } from '@/store/createAppStores';
+import { StoresContext } from '@/store/storeHooks';
 
 export function App({ services }: { services: Services }) {
   const [stores] = useState(() => createAppStores(services));

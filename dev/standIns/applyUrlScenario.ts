@@ -1,5 +1,5 @@
-import { getProjectKey } from '../../src/services/storage/storageKeys';
-import type { Services } from '../../src/services/services';
+import type { Services } from '@/services/services';
+import { getProjectKey } from '@/services/storage/storageKeys';
 import { SAMPLE_PROJECTS } from '../sampleProjects';
 
 const rejectCall = () =>

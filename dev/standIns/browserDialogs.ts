@@ -1,4 +1,4 @@
-import type { DialogService } from '../../src/services/services';
+import type { DialogService } from '@/services/services';
 
 export const browserDialogs: DialogService = {
   confirmDeletion(title, message) {

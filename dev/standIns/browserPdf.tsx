@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { getPreviewWidthPx } from '../../src/domain/pdf/printStyles';
-import { useAppSize, useMeasuredSize } from '../../src/lib/layoutHooks';
-import type { DocumentViewerProps, PdfService } from '../../src/services/services';
+import { getPreviewWidthPx } from '@/domain/pdf/printStyles';
+import { useAppSize, useMeasuredSize } from '@/lib/layoutHooks';
+import type { DocumentViewerProps, PdfService } from '@/services/services';
 
 const FRAME_ID = 'pdf-preview';
 

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../src/services/services';
+import type { KeyValueStore } from '@/services/services';
 
 export const localStorageStore: KeyValueStore = {
   get: async (key) => localStorage.getItem(key),

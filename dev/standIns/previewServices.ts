@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { Services } from '../../src/services/services';
+import type { Services } from '@/services/services';
 import { browserDialogs } from './browserDialogs';
 import { BrowserDocumentViewer, browserPdfService } from './browserPdf';
 import { localStorageStore } from './localStorageStore';

@@ -1,5 +1,5 @@
 import { chromium, type Browser } from '@playwright/test';
-import type { Size } from '../../src/domain/geometry';
+import type { Size } from '@/domain/geometry';
 import { getLaunchOptions } from '../chromium';
 import { launchPreview } from '../previewDriver';
 import { startPreviewServer } from '../previewServer';

@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Project } from '@/domain/project/project';
 import {
   createSampleProject,
   SAMPLE_PROJECTS,
   type SampleDefinition,
 } from '../../dev/sampleProjects';
-import type { Project } from '../../src/domain/project/project';
 import {
   dragFingers,
   enterLength,

@@ -1,6 +1,6 @@
 import { createContext, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import type { Size } from '../domain/geometry';
+import type { Size } from '@/domain/geometry';
 import { MAX_CONTENT_WIDTH, SPACING, STACKING_FONT_SCALE } from './theme';
 import { useRequiredContext } from './useRequiredContext';
 

@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
-import { Button } from '../components/ui/Button';
-import { Icon } from '../components/ui/Icon';
-import { MessageView } from '../components/ui/MessageView';
-import { Screen } from '../components/ui/Screen';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { MessageView } from '@/components/ui/MessageView';
+import { Screen } from '@/components/ui/Screen';
 
 interface RecoveryBoundaryProps {
   children: ReactNode;

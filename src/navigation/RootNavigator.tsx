@@ -1,15 +1,15 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { CalculatorScreen } from '../features/calculator/CalculatorScreen';
-import { LumberScreen } from '../features/lumber/LumberScreen';
-import { PdfPreviewScreen } from '../features/pdf/PdfPreviewScreen';
-import { SawScreen } from '../features/saw/SawScreen';
-import { AboutScreen } from '../features/settings/AboutScreen';
-import { DisclaimerScreen } from '../features/settings/DisclaimerScreen';
-import { SquareScreen } from '../features/square/SquareScreen';
-import { DARK_PALETTE, type Palette } from '../lib/palettes';
-import { FONTS, usePalette } from '../lib/theme';
+import { CalculatorScreen } from '@/features/calculator/CalculatorScreen';
+import { LumberScreen } from '@/features/lumber/LumberScreen';
+import { PdfPreviewScreen } from '@/features/pdf/PdfPreviewScreen';
+import { SawScreen } from '@/features/saw/SawScreen';
+import { AboutScreen } from '@/features/settings/AboutScreen';
+import { DisclaimerScreen } from '@/features/settings/DisclaimerScreen';
+import { SquareScreen } from '@/features/square/SquareScreen';
+import { DARK_PALETTE, type Palette } from '@/lib/palettes';
+import { FONTS, usePalette } from '@/lib/theme';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/ui/Icon';
-import { ProjectsScreen } from '../features/projects/ProjectsScreen';
-import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { useFontScale } from '../lib/layoutHooks';
-import { TEXT_VARIANTS, usePalette } from '../lib/theme';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ProjectsScreen } from '@/features/projects/ProjectsScreen';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { useFontScale } from '@/lib/layoutHooks';
+import { TEXT_VARIANTS, usePalette } from '@/lib/theme';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useRequiredContext } from '../lib/useRequiredContext';
+import { useRequiredContext } from '@/lib/useRequiredContext';
 import type { Services } from './services';
 
 export const ServicesContext = createContext<Services | null>(null);

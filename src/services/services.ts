@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { PdfDocument } from '../domain/pdf/createPdfDocument';
+import type { PdfDocument } from '@/domain/pdf/createPdfDocument';
 
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;

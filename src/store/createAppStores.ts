@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
-import type { Project } from '../domain/project/project';
-import type { Services } from '../services/services';
-import { createProjectRepository } from '../services/storage/projectRepository';
-import { createWriteQueue } from '../services/storage/writeQueue';
+import type { Project } from '@/domain/project/project';
+import type { Services } from '@/services/services';
+import { createProjectRepository } from '@/services/storage/projectRepository';
+import { createWriteQueue } from '@/services/storage/writeQueue';
 import { createEditorStore, type EditorStore } from './editorStore';
 import { createProjectListStore } from './projectListStore';
 import { createSettingsStore } from './settingsStore';

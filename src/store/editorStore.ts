@@ -5,15 +5,15 @@ import {
   enterText,
   resetField,
   showFailure,
-  type EditSession,
   startSession,
-} from '../domain/input/editSession';
-import { calculateProjectStair } from '../domain/project/calculateProjectStair';
-import type { LengthFieldId } from '../domain/project/lengthFields';
-import type { Project } from '../domain/project/project';
-import type { ProjectEdit } from '../domain/project/projectEdits';
-import type { Stair } from '../domain/stair/types';
-import type { ProjectRepository } from '../services/storage/projectRepository';
+  type EditSession,
+} from '@/domain/input/editSession';
+import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
+import type { LengthFieldId } from '@/domain/project/lengthFields';
+import type { Project } from '@/domain/project/project';
+import type { ProjectEdit } from '@/domain/project/projectEdits';
+import type { Stair } from '@/domain/stair/types';
+import type { ProjectRepository } from '@/services/storage/projectRepository';
 
 /** The typing pause after which incomplete text, such as `96 1/`, gets its error message. */
 export const FAILURE_DELAY_MS = 900;

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
-import { createProject, type Project } from '../domain/project/project';
-import { createCopyName, createDefaultName } from '../domain/project/projectName';
-import type { Settings } from '../domain/project/settings';
-import type { ProjectListing, ProjectRepository } from '../services/storage/projectRepository';
-import type { WriteQueue } from '../services/storage/writeQueue';
+import { createProject, type Project } from '@/domain/project/project';
+import { createCopyName, createDefaultName } from '@/domain/project/projectName';
+import type { Settings } from '@/domain/project/settings';
+import type { ProjectListing, ProjectRepository } from '@/services/storage/projectRepository';
+import type { WriteQueue } from '@/services/storage/writeQueue';
 
 export interface ProjectListSlice extends ProjectListing {
   loadList(): Promise<void>;

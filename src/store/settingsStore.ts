@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
-import { INITIAL_SETTINGS, type Settings } from '../domain/project/settings';
-import { decodeSettings } from '../domain/project/storedFormats';
-import type { KeyValueStore } from '../services/services';
-import { SETTINGS_KEY } from '../services/storage/storageKeys';
-import type { WriteQueue } from '../services/storage/writeQueue';
+import { INITIAL_SETTINGS, type Settings } from '@/domain/project/settings';
+import { decodeSettings } from '@/domain/project/storedFormats';
+import type { KeyValueStore } from '@/services/services';
+import { SETTINGS_KEY } from '@/services/storage/storageKeys';
+import type { WriteQueue } from '@/services/storage/writeQueue';
 
 export interface SettingsSlice {
   settings: Settings;

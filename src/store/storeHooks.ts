@@ -1,10 +1,10 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
-import { getResultStatus } from '../domain/input/editSession';
-import type { LengthFormat } from '../domain/length/units';
-import type { Settings } from '../domain/project/settings';
-import type { Stair } from '../domain/stair/types';
-import { useRequiredContext } from '../lib/useRequiredContext';
+import { getResultStatus } from '@/domain/input/editSession';
+import type { LengthFormat } from '@/domain/length/units';
+import type { Settings } from '@/domain/project/settings';
+import type { Stair } from '@/domain/stair/types';
+import { useRequiredContext } from '@/lib/useRequiredContext';
 import type { AppStores } from './createAppStores';
 import type { EditorSlice, EditorStore } from './editorStore';
 import type { ProjectListSlice } from './projectListStore';

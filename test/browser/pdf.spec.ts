@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createPdfDocument } from '../../src/domain/pdf/createPdfDocument';
+import { createPdfDocument } from '@/domain/pdf/createPdfDocument';
 import { createTestStair, IMPERIAL, METRIC } from '../support/fixtures';
 import { test } from './previewTest';
 import { printPdf } from './printPdf';

@@ -1,4 +1,4 @@
-import { DARK_PALETTE, LIGHT_PALETTE, SAW_PALETTE } from '../../src/lib/palettes';
+import { DARK_PALETTE, LIGHT_PALETTE, SAW_PALETTE } from '@/lib/palettes';
 
 /** Each text colour, with every background that it is used on. */
 const BACKGROUNDS_BY_TEXT = {

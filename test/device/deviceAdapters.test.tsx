@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Alert, Platform } from 'react-native';
-import { deviceDialogs } from '../../src/services/device/deviceDialogs';
-import { DeviceDocumentViewer } from '../../src/services/device/DeviceDocumentViewer';
+import { deviceDialogs } from '@/services/device/deviceDialogs';
+import { DeviceDocumentViewer } from '@/services/device/DeviceDocumentViewer';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

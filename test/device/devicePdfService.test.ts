@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { A4_PAPER } from '../../src/domain/pdf/printStyles';
-import { devicePdfService } from '../../src/services/device/devicePdfService';
+import { A4_PAPER } from '@/domain/pdf/printStyles';
+import { devicePdfService } from '@/services/device/devicePdfService';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { formatLength } from '../../src/domain/length/formatLength';
-import { calculateStair } from '../../src/domain/stair/calculateStair';
-import { DEFAULT_SITE_CONDITIONS } from '../../src/domain/stair/siteConditions';
+import { formatLength } from '@/domain/length/formatLength';
+import { calculateStair } from '@/domain/stair/calculateStair';
+import { DEFAULT_SITE_CONDITIONS } from '@/domain/stair/siteConditions';
 import stairCases from '../data/stair-cases.json';
 import { stairArbitrary } from '../support/arbitraries';
 import { convertInches, createTestStair, getCheck, IMPERIAL } from '../support/fixtures';

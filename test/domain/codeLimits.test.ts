@@ -1,4 +1,4 @@
-import { calculateStair } from '../../src/domain/stair/calculateStair';
+import { calculateStair } from '@/domain/stair/calculateStair';
 import { getCheck } from '../support/fixtures';
 
 const BASE_INPUT = {

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { createBoardDrawing } from '../../src/domain/drawing/createBoardDrawing';
+import { createBoardDrawing } from '@/domain/drawing/createBoardDrawing';
 import {
   createElevationDrawing,
   MIN_DIMENSIONED_HEIGHT,
-} from '../../src/domain/drawing/createElevationDrawing';
-import { createEndCutDrawing } from '../../src/domain/drawing/createEndCutDrawing';
-import { createSquareDrawing } from '../../src/domain/drawing/createSquareDrawing';
+} from '@/domain/drawing/createElevationDrawing';
+import { createEndCutDrawing } from '@/domain/drawing/createEndCutDrawing';
+import { createSquareDrawing } from '@/domain/drawing/createSquareDrawing';
 import {
   findLabelAt,
   INITIAL_VIEWPORT,
@@ -13,7 +13,7 @@ import {
   panViewport,
   toScreenPoint,
   zoomViewport,
-} from '../../src/domain/drawing/viewport';
+} from '@/domain/drawing/viewport';
 import {
   formatArbitrary,
   fullSiteStairArbitrary,

@@ -6,9 +6,9 @@ import {
   getShownFailure,
   showFailure,
   startSession,
-} from '../../src/domain/input/editSession';
-import { applyTextKey, stepFieldValue } from '../../src/domain/input/keypadEditing';
-import { applyCodeChange } from '../../src/domain/project/projectEdits';
+} from '@/domain/input/editSession';
+import { applyTextKey, stepFieldValue } from '@/domain/input/keypadEditing';
+import { applyCodeChange } from '@/domain/project/projectEdits';
 import { createTestProject, IMPERIAL, METRIC } from '../support/fixtures';
 
 /** Enters every prefix of `text`, as a keyboard does. */

@@ -1,4 +1,4 @@
-import { createElevationDrawing } from '../../src/domain/drawing/createElevationDrawing';
+import { createElevationDrawing } from '@/domain/drawing/createElevationDrawing';
 import { convertInches, createTestStair, IMPERIAL } from '../support/fixtures';
 
 /** Returns the polygons of `style` in inches from the toe of the stringer, y up. */

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
-import { getFailingRules } from '../../src/domain/codes/checks';
-import { describeCheck } from '../../src/domain/codes/describeCheck';
-import { findRemedy, findRunRemedy } from '../../src/domain/codes/fixes';
-import { calculateProjectStair } from '../../src/domain/project/calculateProjectStair';
-import { applyCodeChange } from '../../src/domain/project/projectEdits';
-import { decodeProject } from '../../src/domain/project/storedFormats';
+import { getFailingRules } from '@/domain/codes/checks';
+import { describeCheck } from '@/domain/codes/describeCheck';
+import { findRemedy, findRunRemedy } from '@/domain/codes/fixes';
+import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
+import { applyCodeChange } from '@/domain/project/projectEdits';
+import { decodeProject } from '@/domain/project/storedFormats';
 import { formatArbitrary, projectArbitrary } from '../support/arbitraries';
 import {
   convertInches,

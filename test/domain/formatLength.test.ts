@@ -3,8 +3,8 @@ import {
   formatLength,
   formatMaximum,
   formatMinimum,
-} from '../../src/domain/length/formatLength';
-import { splitMeasurements, toSpokenText } from '../../src/domain/length/measurementText';
+} from '@/domain/length/formatLength';
+import { splitMeasurements, toSpokenText } from '@/domain/length/measurementText';
 import { convertInches, IMPERIAL, METRIC } from '../support/fixtures';
 
 test.each([

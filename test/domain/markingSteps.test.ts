@@ -1,4 +1,4 @@
-import { listMarkingSteps } from '../../src/domain/report/markingGuide';
+import { listMarkingSteps } from '@/domain/report/markingGuide';
 import { createTestStair, IMPERIAL } from '../support/fixtures';
 
 function getStepText(helpKey, overrides) {

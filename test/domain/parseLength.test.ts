@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { describeFieldFailure } from '../../src/domain/input/validateFieldText';
-import { formatFeetAndInches, formatLength } from '../../src/domain/length/formatLength';
-import { parseLength } from '../../src/domain/length/parseLength';
-import { roundToGrid, UNITS } from '../../src/domain/length/units';
+import { describeFieldFailure } from '@/domain/input/validateFieldText';
+import { formatFeetAndInches, formatLength } from '@/domain/length/formatLength';
+import { parseLength } from '@/domain/length/parseLength';
+import { roundToGrid, UNITS } from '@/domain/length/units';
 import lengthCases from '../data/length-cases.json';
 import { formatArbitrary } from '../support/arbitraries';
 import { IMPERIAL } from '../support/fixtures';

@@ -3,7 +3,7 @@ import {
   createDefaultName,
   isNameMatch,
   parseProjectName,
-} from '../../src/domain/project/projectName';
+} from '@/domain/project/projectName';
 
 test.each(['楼'.repeat(60), '🪜'.repeat(60), 'درج', 'A'])('accepts the name %s', (name) => {
   expect(parseProjectName(name)).toEqual({ ok: true, name });

@@ -1,14 +1,14 @@
-import { HELP_TEXTS } from '../../src/domain/help/help';
-import { createPdfFileName } from '../../src/domain/pdf/createPdfFileName';
+import { HELP_TEXTS } from '@/domain/help/help';
+import { createPdfFileName } from '@/domain/pdf/createPdfFileName';
 import {
   listLumberAdvisories,
   listReminderAdvisories,
   listWarnings,
-} from '../../src/domain/report/advisories';
-import { listSiteRows } from '../../src/domain/report/cutRows';
-import { abbreviateSiteConditions } from '../../src/domain/report/describeSiteConditions';
-import { listLumberRows, selectStockBoard } from '../../src/domain/report/lumberList';
-import { getRoundingAdvisory, listMarkingSteps } from '../../src/domain/report/markingGuide';
+} from '@/domain/report/advisories';
+import { listSiteRows } from '@/domain/report/cutRows';
+import { abbreviateSiteConditions } from '@/domain/report/describeSiteConditions';
+import { listLumberRows, selectStockBoard } from '@/domain/report/lumberList';
+import { getRoundingAdvisory, listMarkingSteps } from '@/domain/report/markingGuide';
 import { convertInches, createTestStair, IMPERIAL, METRIC } from '../support/fixtures';
 
 const listTitles = (advisories) => advisories.map((advisory) => advisory.title);

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
-import { listMarkRows } from '../../src/domain/report/markingGuide';
-import { BOARD_WIDTH_MM } from '../../src/domain/stair/materials';
+import { listMarkRows } from '@/domain/report/markingGuide';
+import { BOARD_WIDTH_MM } from '@/domain/stair/materials';
 import {
   getFootCutLengthMm,
   getPlumbCutBottomMm,
   getStringerOutline,
   listTapeMarks,
   toBoardPoint,
-} from '../../src/domain/stair/stringerLayout';
+} from '@/domain/stair/stringerLayout';
 import { stringerStairArbitrary } from '../support/arbitraries';
 import { convertInches, createTestStair, IMPERIAL } from '../support/fixtures';
 import { isSimplePolygon } from '../support/polygons';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { FAILURE_DELAY_MS } from '../../src/store/editorStore';
+import { FAILURE_DELAY_MS } from '@/store/editorStore';
 import { pressAndroidBack } from '../support/pressAndroidBack';
 import {
   advanceTime,

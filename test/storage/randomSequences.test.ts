@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { INDEX_KEY } from '../../src/services/storage/storageKeys';
+import { INDEX_KEY } from '@/services/storage/storageKeys';
 import { createMemoryStore } from '../fakes/memoryStore';
 import { launchStores } from '../support/launchStores';
 

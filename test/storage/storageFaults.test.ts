@@ -1,4 +1,4 @@
-import { INDEX_KEY } from '../../src/services/storage/storageKeys';
+import { INDEX_KEY } from '@/services/storage/storageKeys';
 import { createMemoryStore } from '../fakes/memoryStore';
 import { createTestProject } from '../support/fixtures';
 import { launchStores } from '../support/launchStores';

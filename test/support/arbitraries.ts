@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
-import { CODE_IDS } from '../../src/domain/codes/buildingCodes';
-import { FRACTION_DENOMINATORS, UNITS } from '../../src/domain/length/units';
-import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '../../src/domain/project/lengthFields';
-import { createProject } from '../../src/domain/project/project';
-import { setFieldValue } from '../../src/domain/project/projectEdits';
-import { calculateProjectStair } from '../../src/domain/project/calculateProjectStair';
-import { STRINGER_SPACINGS_MM } from '../../src/domain/stair/siteConditions';
-import { TOP_MOUNTS } from '../../src/domain/stair/types';
+import { CODE_IDS } from '@/domain/codes/buildingCodes';
+import { FRACTION_DENOMINATORS, UNITS } from '@/domain/length/units';
+import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
+import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
+import { createProject } from '@/domain/project/project';
+import { setFieldValue } from '@/domain/project/projectEdits';
+import { STRINGER_SPACINGS_MM } from '@/domain/stair/siteConditions';
+import { TOP_MOUNTS } from '@/domain/stair/types';
 
 export const codeIdArbitrary = fc.constantFrom(...CODE_IDS);
 

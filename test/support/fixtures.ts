@@ -1,5 +1,5 @@
+import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import { createSampleProject } from '../../dev/sampleProjects';
-import { calculateProjectStair } from '../../src/domain/project/calculateProjectStair';
 
 export const IMPERIAL = { units: 'imperial', fractionDenominator: 16 };
 export const METRIC = { units: 'metric', fractionDenominator: 16 };

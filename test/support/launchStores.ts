@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { INITIAL_SETTINGS } from '../../src/domain/project/settings';
-import { createAppStores } from '../../src/store/createAppStores';
+import { INITIAL_SETTINGS } from '@/domain/project/settings';
+import { createAppStores } from '@/store/createAppStores';
 
 /** Starts the app's stores on `keyValueStore`. Any earlier launch loses its timers, as in a force-quit. */
 export async function launchStores(keyValueStore) {

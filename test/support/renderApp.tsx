@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
-import { App } from '../../src/App';
+import { App } from '@/App';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createMemoryStore } from '../fakes/memoryStore';
 import { createTestProject } from './fixtures';

@@ -5,10 +5,10 @@ import {
   LABEL_FONT_SIZE,
   type Drawing,
   type Label,
-} from '../../domain/drawing/drawing';
-import { getLabelColors, getPathAttributes } from '../../domain/drawing/paints';
-import { INITIAL_VIEWPORT, type Viewport } from '../../domain/drawing/viewport';
-import { FONTS, usePalette } from '../../lib/theme';
+} from '@/domain/drawing/drawing';
+import { getLabelColors, getPathAttributes } from '@/domain/drawing/paints';
+import { INITIAL_VIEWPORT, type Viewport } from '@/domain/drawing/viewport';
+import { FONTS, usePalette } from '@/lib/theme';
 
 interface DrawingViewProps {
   drawing: Drawing;

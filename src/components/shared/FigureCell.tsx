@@ -1,4 +1,4 @@
-import type { CutRow } from '../../domain/report/cutRows';
+import type { CutRow } from '@/domain/report/cutRows';
 import { AppText } from '../ui/AppText';
 import { Figure } from '../ui/Figure';
 import { Prose } from '../ui/Prose';

@@ -1,8 +1,8 @@
 import { createContext, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Rectangle } from '../../domain/geometry';
-import type { HelpKey } from '../../domain/help/help';
-import { useRequiredContext } from '../../lib/useRequiredContext';
+import type { Rectangle } from '@/domain/geometry';
+import type { HelpKey } from '@/domain/help/help';
+import { useRequiredContext } from '@/lib/useRequiredContext';
 import { screenStyles } from '../ui/Screen';
 import { HelpPopover, type HelpRequest } from './HelpPopover';
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Rectangle, Size } from '../../domain/geometry';
-import { HELP_TEXTS, type HelpKey } from '../../domain/help/help';
-import { toSpokenText } from '../../domain/length/measurementText';
-import { clampValue } from '../../domain/tolerance';
-import { createStyleHook, RADII, SPACING } from '../../lib/theme';
-import { useAndroidBack } from '../../lib/useAndroidBack';
+import type { Rectangle, Size } from '@/domain/geometry';
+import { HELP_TEXTS, type HelpKey } from '@/domain/help/help';
+import { toSpokenText } from '@/domain/length/measurementText';
+import { clampValue } from '@/domain/tolerance';
+import { createStyleHook, RADII, SPACING } from '@/lib/theme';
+import { useAndroidBack } from '@/lib/useAndroidBack';
 import { AppText } from '../ui/AppText';
 import { Prose } from '../ui/Prose';
 

@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
-import { HELP_TEXTS, type HelpKey } from '../../domain/help/help';
-import { toSpokenText } from '../../domain/length/measurementText';
-import { MIN_TOUCH_TARGET } from '../../lib/theme';
+import { HELP_TEXTS, type HelpKey } from '@/domain/help/help';
+import { toSpokenText } from '@/domain/length/measurementText';
+import { MIN_TOUCH_TARGET } from '@/lib/theme';
 import { Icon } from '../ui/Icon';
 import { useShowHelp } from './HelpHost';
 

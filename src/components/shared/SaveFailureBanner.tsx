@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAppStores } from '../../store/storeHooks';
+import { useAppStores } from '@/store/storeHooks';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { screenStyles } from '../ui/Screen';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { Drawing } from '../../domain/drawing/drawing';
-import { INITIAL_VIEWPORT } from '../../domain/drawing/viewport';
-import { toSpokenText } from '../../domain/length/measurementText';
+import type { Drawing } from '@/domain/drawing/drawing';
+import { INITIAL_VIEWPORT } from '@/domain/drawing/viewport';
+import { toSpokenText } from '@/domain/length/measurementText';
 import { DrawingView } from './DrawingView';
 import { useLabelTap } from './useLabelTap';
 

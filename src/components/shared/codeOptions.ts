@@ -1,4 +1,4 @@
-import { BUILDING_CODES, CODE_IDS } from '../../domain/codes/buildingCodes';
+import { BUILDING_CODES, CODE_IDS } from '@/domain/codes/buildingCodes';
 
 export const CODE_OPTIONS = CODE_IDS.map((codeId) => ({
   value: codeId,

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import type { Drawing } from '../../domain/drawing/drawing';
-import { findLabelAt, toScreenPoint, type Viewport } from '../../domain/drawing/viewport';
-import type { Point } from '../../domain/geometry';
+import type { Drawing } from '@/domain/drawing/drawing';
+import { findLabelAt, toScreenPoint, type Viewport } from '@/domain/drawing/viewport';
+import type { Point } from '@/domain/geometry';
 import { useShowHelp } from './HelpHost';
 
 /** Returns a gesture that opens the help of a tapped label, and a ref for the view it is on. */

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import type { ColorRole } from '../../lib/palettes';
-import { createStyleHook, TEXT_VARIANTS } from '../../lib/theme';
+import type { ColorRole } from '@/lib/palettes';
+import { createStyleHook, TEXT_VARIANTS } from '@/lib/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook } from '../../lib/theme';
+import { createStyleHook } from '@/lib/theme';
 import { screenStyles } from './Screen';
 
 /** A row of actions docked above the home bar. It wraps when the text is large. */

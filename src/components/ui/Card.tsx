@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createStyleHook, RADII, SPACING } from '../../lib/theme';
+import { createStyleHook, RADII, SPACING } from '@/lib/theme';
 
 export function Card({ style, ...props }: ViewProps) {
   return <View {...props} style={[useCardStyles().card, style]} />;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { toSpokenText } from '../../domain/length/measurementText';
+import { toSpokenText } from '@/domain/length/measurementText';
 import { Icon } from './Icon';
 import { Prose } from './Prose';
 

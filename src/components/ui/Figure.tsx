@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
-import { getSpokenLabel } from '../../domain/length/measurementText';
-import { roundToStep } from '../../domain/tolerance';
-import { FONTS, MONO_GLYPH_WIDTH } from '../../lib/theme';
+import { getSpokenLabel } from '@/domain/length/measurementText';
+import { roundToStep } from '@/domain/tolerance';
+import { FONTS, MONO_GLYPH_WIDTH } from '@/lib/theme';
 import { AppText, type AppTextProps } from './AppText';
 
 interface FigureProps extends Omit<AppTextProps, 'variant'> {

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ColorRole } from '../../lib/palettes';
-import { usePalette } from '../../lib/theme';
+import type { ColorRole } from '@/lib/palettes';
+import { usePalette } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

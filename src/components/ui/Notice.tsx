@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Advisory, AdvisoryKind } from '../../domain/report/advisories';
-import type { ColorRole } from '../../lib/palettes';
-import { createStyleHook, RADII } from '../../lib/theme';
+import type { Advisory, AdvisoryKind } from '@/domain/report/advisories';
+import type { ColorRole } from '@/lib/palettes';
+import { createStyleHook, RADII } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Prose } from './Prose';

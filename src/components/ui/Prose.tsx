@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
-import { splitMeasurements, getSpokenLabel } from '../../domain/length/measurementText';
-import { FONTS } from '../../lib/theme';
+import { getSpokenLabel, splitMeasurements } from '@/domain/length/measurementText';
+import { FONTS } from '@/lib/theme';
 import { AppText, type AppTextProps } from './AppText';
 
 /** Running text whose measurements are monospace, unbroken, and spoken as words. */

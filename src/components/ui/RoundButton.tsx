@@ -1,4 +1,4 @@
-import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '../../lib/theme';
+import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SPACING, usePalette } from '../../lib/theme';
+import { MAX_CONTENT_WIDTH, SPACING, usePalette } from '@/lib/theme';
 
 interface ScreenProps {
   children: ReactNode;

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACING } from '../../lib/theme';
+import { SPACING } from '@/lib/theme';
 import { AppText } from './AppText';
 
 /** A titled group of cards. */

@@ -1,8 +1,8 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useFontScale } from '../../lib/layoutHooks';
-import { FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '../../lib/theme';
-import { useServices } from '../../services/ServicesContext';
+import { useFontScale } from '@/lib/layoutHooks';
+import { FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '@/lib/theme';
+import { useServices } from '@/services/ServicesContext';
 
 export interface PickerOption<Value> {
   value: Value;

@@ -1,5 +1,5 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { createStyleHook, FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '../../lib/theme';
+import { createStyleHook, FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '@/lib/theme';
 import { FieldError } from './FieldError';
 
 interface TextFieldProps extends TextInputProps {

@@ -6,9 +6,9 @@ import { formatLength, formatMaximum, formatMinimum } from '../length/formatLeng
 import { MM_PER_FOOT, type LengthFormat } from '../length/units';
 import { getRunShortfallMm, hasStringer, isLandingRequired } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
+import { isAbove, isBelow } from '../tolerance';
 import { describeSiteConditions } from './describeSiteConditions';
 import { describeRunFit } from './siteOutcomes';
-import { isAbove, isBelow } from '../tolerance';
 
 export type AdvisoryKind = 'failure' | 'warning' | 'information' | 'handrail' | 'guard';
 

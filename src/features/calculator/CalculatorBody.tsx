@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { screenStyles } from '../../components/ui/Screen';
-import { useAppSize, useMeasuredSize } from '../../lib/layoutHooks';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../lib/theme';
-import { useEditor } from '../../store/storeHooks';
+import { screenStyles } from '@/components/ui/Screen';
+import { useAppSize, useMeasuredSize } from '@/lib/layoutHooks';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
+import { useEditor } from '@/store/storeHooks';
 import { DiagramCard } from './diagram/DiagramCard';
 import { CodePicker } from './fields/CodePicker';
 import { PrimaryFields } from './fields/PrimaryFields';

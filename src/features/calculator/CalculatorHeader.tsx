@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { RoundButton } from '../../components/ui/RoundButton';
-import { SegmentedPicker, type PickerOption } from '../../components/ui/SegmentedPicker';
-import type { Units } from '../../domain/length/units';
-import { useFontScale } from '../../lib/layoutHooks';
-import { SPACING } from '../../lib/theme';
-import { useEditor } from '../../store/storeHooks';
+import { AppText } from '@/components/ui/AppText';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { SegmentedPicker, type PickerOption } from '@/components/ui/SegmentedPicker';
+import type { Units } from '@/domain/length/units';
+import { useFontScale } from '@/lib/layoutHooks';
+import { SPACING } from '@/lib/theme';
+import { useEditor } from '@/store/storeHooks';
 
 const UNITS_OPTIONS: PickerOption<Units>[] = [
   { value: 'imperial', label: 'in' },

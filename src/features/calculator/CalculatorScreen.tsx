@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { HelpHost } from '../../components/shared/HelpHost';
-import { SaveFailureBanner } from '../../components/shared/SaveFailureBanner';
-import { Screen } from '../../components/ui/Screen';
-import { useAppStores, useEditor, useEditorStore } from '../../store/storeHooks';
+import { HelpHost } from '@/components/shared/HelpHost';
+import { SaveFailureBanner } from '@/components/shared/SaveFailureBanner';
+import { Screen } from '@/components/ui/Screen';
+import { useAppStores, useEditor, useEditorStore } from '@/store/storeHooks';
 import { ActionBar } from './ActionBar';
 import { CalculatorBody } from './CalculatorBody';
 import { CalculatorHeader } from './CalculatorHeader';

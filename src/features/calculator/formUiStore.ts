@@ -1,9 +1,9 @@
 import { createContext } from 'react';
 import { createStore } from 'zustand';
-import type { TextSelection } from '../../domain/input/keypadEditing';
-import { LENGTH_FIELDS } from '../../domain/project/lengthFields';
-import { useRequiredContext } from '../../lib/useRequiredContext';
-import type { EditorStore } from '../../store/editorStore';
+import type { TextSelection } from '@/domain/input/keypadEditing';
+import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
+import { useRequiredContext } from '@/lib/useRequiredContext';
+import type { EditorStore } from '@/store/editorStore';
 
 /** View state that the fields and the keypad share. None of it is stored. */
 interface FormUiState {

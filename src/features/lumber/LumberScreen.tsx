@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { HelpTarget } from '../../components/shared/HelpTarget';
-import { SheetScreen } from '../../components/shared/SheetScreen';
-import { StairNotices } from '../../components/shared/StairNotices';
-import { AppText } from '../../components/ui/AppText';
-import { RowGroup } from '../../components/ui/Card';
-import { Figure } from '../../components/ui/Figure';
-import { NoticeList } from '../../components/ui/Notice';
-import { Prose } from '../../components/ui/Prose';
-import { ScrollColumn } from '../../components/ui/Screen';
-import { listLumberAdvisories } from '../../domain/report/advisories';
-import { getCutRows, type CutRow } from '../../domain/report/cutRows';
-import { listLumberRows, type LumberRow } from '../../domain/report/lumberList';
-import { hasStringer } from '../../domain/stair/stairQueries';
-import { FIGURE_SIZES } from '../../lib/theme';
-import { useCurrentStair, useLengthFormat } from '../../store/storeHooks';
+import { HelpTarget } from '@/components/shared/HelpTarget';
+import { SheetScreen } from '@/components/shared/SheetScreen';
+import { StairNotices } from '@/components/shared/StairNotices';
+import { AppText } from '@/components/ui/AppText';
+import { RowGroup } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
+import { NoticeList } from '@/components/ui/Notice';
+import { Prose } from '@/components/ui/Prose';
+import { ScrollColumn } from '@/components/ui/Screen';
+import { listLumberAdvisories } from '@/domain/report/advisories';
+import { getCutRows, type CutRow } from '@/domain/report/cutRows';
+import { listLumberRows, type LumberRow } from '@/domain/report/lumberList';
+import { hasStringer } from '@/domain/stair/stairQueries';
+import { FIGURE_SIZES } from '@/lib/theme';
+import { useCurrentStair, useLengthFormat } from '@/store/storeHooks';
 import { StockPanel } from './StockPanel';
 
 export function LumberScreen() {

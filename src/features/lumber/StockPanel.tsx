@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { HelpTarget } from '../../components/shared/HelpTarget';
-import { AppText } from '../../components/ui/AppText';
-import { Figure } from '../../components/ui/Figure';
-import { Prose } from '../../components/ui/Prose';
-import { formatLength } from '../../domain/length/formatLength';
-import type { LengthFormat } from '../../domain/length/units';
-import { EXCEEDS_STOCK, selectStockBoard } from '../../domain/report/lumberList';
-import type { Stair } from '../../domain/stair/types';
-import { createStyleHook, FIGURE_SIZES, RADII, SPACING } from '../../lib/theme';
+import { HelpTarget } from '@/components/shared/HelpTarget';
+import { AppText } from '@/components/ui/AppText';
+import { Figure } from '@/components/ui/Figure';
+import { Prose } from '@/components/ui/Prose';
+import { formatLength } from '@/domain/length/formatLength';
+import type { LengthFormat } from '@/domain/length/units';
+import { EXCEEDS_STOCK, selectStockBoard } from '@/domain/report/lumberList';
+import type { Stair } from '@/domain/stair/types';
+import { createStyleHook, FIGURE_SIZES, RADII, SPACING } from '@/lib/theme';
 
 const TITLE = 'Stringer boards to buy';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
-import { createStyleHook, RADII, SPACING } from '../../lib/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { createStyleHook, RADII, SPACING } from '@/lib/theme';
 
 const TOAST_TYPE = 'pdfFailure';
 const BOTTOM_BAR_CLEARANCE = 88;

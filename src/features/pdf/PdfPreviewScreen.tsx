@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SheetScreen } from '../../components/shared/SheetScreen';
-import { BottomBar } from '../../components/ui/BottomBar';
-import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
-import { MessageView } from '../../components/ui/MessageView';
-import { createPdfDocument } from '../../domain/pdf/createPdfDocument';
-import { RADII, usePalette } from '../../lib/theme';
-import { useServices } from '../../services/ServicesContext';
-import { useCurrentStair, useEditor, useLengthFormat } from '../../store/storeHooks';
+import { SheetScreen } from '@/components/shared/SheetScreen';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { MessageView } from '@/components/ui/MessageView';
+import { createPdfDocument } from '@/domain/pdf/createPdfDocument';
+import { RADII, usePalette } from '@/lib/theme';
+import { useServices } from '@/services/ServicesContext';
+import { useCurrentStair, useEditor, useLengthFormat } from '@/store/storeHooks';
 import { PdfFailureToast } from './PdfFailureToast';
 import { usePdfExport } from './usePdfExport';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { PdfDocument } from '../../domain/pdf/createPdfDocument';
-import { useServices } from '../../services/ServicesContext';
+import type { PdfDocument } from '@/domain/pdf/createPdfDocument';
+import { useServices } from '@/services/ServicesContext';
 import { hideFailureToast, showFailureToast } from './PdfFailureToast';
 
 /** Creates the file when the screen opens, and runs one create, share or print job at a time. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { screenStyles } from '../../components/ui/Screen';
-import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '../../lib/theme';
+import { screenStyles } from '@/components/ui/Screen';
+import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
 
 interface BottomDialogProps {
   children: ReactNode;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { useCardStyles } from '../../components/ui/Card';
-import { Figure } from '../../components/ui/Figure';
-import { Touchable, type TouchableProps } from '../../components/ui/Touchable';
-import { BUILDING_CODES } from '../../domain/codes/buildingCodes';
-import { formatCount } from '../../domain/length/formatLength';
-import { UNITS_NAMES } from '../../domain/length/units';
-import type { ProjectSummary } from '../../domain/project/projectSummary';
-import { useIsTextLarge } from '../../lib/layoutHooks';
-import { FIGURE_SIZES } from '../../lib/theme';
+import { AppText } from '@/components/ui/AppText';
+import { useCardStyles } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { BUILDING_CODES } from '@/domain/codes/buildingCodes';
+import { formatCount } from '@/domain/length/formatLength';
+import { UNITS_NAMES } from '@/domain/length/units';
+import type { ProjectSummary } from '@/domain/project/projectSummary';
+import { useIsTextLarge } from '@/lib/layoutHooks';
+import { FIGURE_SIZES } from '@/lib/theme';
 import { formatModifiedDate } from './formatModifiedDate';
 import { StairThumbnail } from './StairThumbnail';
 

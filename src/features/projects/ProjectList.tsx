@@ -1,17 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
-import { MessageView } from '../../components/ui/MessageView';
-import { screenStyles } from '../../components/ui/Screen';
-import { TextField } from '../../components/ui/TextField';
-import { formatCount } from '../../domain/length/formatLength';
-import { isNameMatch } from '../../domain/project/projectName';
-import type { ProjectSummary } from '../../domain/project/projectSummary';
-import { createStyleHook } from '../../lib/theme';
-import { useProjectList } from '../../store/storeHooks';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { MessageView } from '@/components/ui/MessageView';
+import { screenStyles } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { formatCount } from '@/domain/length/formatLength';
+import { isNameMatch } from '@/domain/project/projectName';
+import type { ProjectSummary } from '@/domain/project/projectSummary';
+import { createStyleHook } from '@/lib/theme';
+import { useProjectList } from '@/store/storeHooks';
 import { ProjectRow } from './ProjectRow';
 
 type RowHandlers = Pick<ComponentProps<typeof ProjectRow>, 'onOpen' | 'onShowMenu' | 'onAction'>;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { RowGroup } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
-import { Touchable } from '../../components/ui/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { PROJECT_ACTIONS, type ProjectActionName } from './projectActions';
 
 interface ProjectMenuProps {

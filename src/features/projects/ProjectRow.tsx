@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
-import { screenStyles } from '../../components/ui/Screen';
-import { Touchable } from '../../components/ui/Touchable';
-import type { ProjectSummary } from '../../domain/project/projectSummary';
-import { createStyleHook, RADII, SPACING } from '../../lib/theme';
-import { ProjectCard } from './ProjectCard';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { screenStyles } from '@/components/ui/Screen';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ProjectSummary } from '@/domain/project/projectSummary';
+import { createStyleHook, RADII, SPACING } from '@/lib/theme';
 import { PROJECT_ACTIONS, type ProjectActionName } from './projectActions';
+import { ProjectCard } from './ProjectCard';
 
 interface ProjectRowProps {
   summary: ProjectSummary;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
-import { screenStyles } from '../../components/ui/Screen';
-import { formatCount } from '../../domain/length/formatLength';
-import { useAppStores, useProjectList } from '../../store/storeHooks';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { screenStyles } from '@/components/ui/Screen';
+import { formatCount } from '@/domain/length/formatLength';
+import { useAppStores, useProjectList } from '@/store/storeHooks';
 
 export function ReadFailureNotice() {
   const { loadStoredData } = useAppStores();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { TextField } from '../../components/ui/TextField';
-import { parseProjectName } from '../../domain/project/projectName';
-import { createStyleHook } from '../../lib/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { parseProjectName } from '@/domain/project/projectName';
+import { createStyleHook } from '@/lib/theme';
 
 interface RenameFormProps {
   projectName: string;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { clampValue } from '../../domain/tolerance';
-import { createStyleHook, RADII, usePalette } from '../../lib/theme';
+import { clampValue } from '@/domain/tolerance';
+import { createStyleHook, RADII, usePalette } from '@/lib/theme';
 
 const TILE_SIZE = 44;
 const STAIR_SIZE = 24;

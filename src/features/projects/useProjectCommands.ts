@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { Project } from '../../domain/project/project';
-import type { ProjectSummary } from '../../domain/project/projectSummary';
-import { useServices } from '../../services/ServicesContext';
-import { useAppStores } from '../../store/storeHooks';
+import type { Project } from '@/domain/project/project';
+import type { ProjectSummary } from '@/domain/project/projectSummary';
+import { useServices } from '@/services/ServicesContext';
+import { useAppStores } from '@/store/storeHooks';
 import type { ProjectActionName } from './projectActions';
 
 interface OpenDialog {

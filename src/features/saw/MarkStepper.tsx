@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Figure, fitFigureSize } from '../../components/ui/Figure';
-import { Icon, type IconName } from '../../components/ui/Icon';
-import { Touchable } from '../../components/ui/Touchable';
-import { toSpokenText } from '../../domain/length/measurementText';
-import type { MarkRow } from '../../domain/report/markingGuide';
-import { useFontScale } from '../../lib/layoutHooks';
-import { createStyleHook, FIGURE_SIZES, RADII } from '../../lib/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Figure, fitFigureSize } from '@/components/ui/Figure';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { toSpokenText } from '@/domain/length/measurementText';
+import type { MarkRow } from '@/domain/report/markingGuide';
+import { useFontScale } from '@/lib/layoutHooks';
+import { createStyleHook, FIGURE_SIZES, RADII } from '@/lib/theme';
 
 const BUTTON_WIDTH = 72;
 

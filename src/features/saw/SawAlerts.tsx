@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/ui/Icon';
-import { Prose } from '../../components/ui/Prose';
-import type { LengthFormat } from '../../domain/length/units';
-import { getFailureAdvisory, listWarnings } from '../../domain/report/advisories';
-import { abbreviateSiteConditions } from '../../domain/report/describeSiteConditions';
-import type { Stair } from '../../domain/stair/types';
-import { MIN_TOUCH_TARGET } from '../../lib/theme';
+import { Icon } from '@/components/ui/Icon';
+import { Prose } from '@/components/ui/Prose';
+import type { LengthFormat } from '@/domain/length/units';
+import { getFailureAdvisory, listWarnings } from '@/domain/report/advisories';
+import { abbreviateSiteConditions } from '@/domain/report/describeSiteConditions';
+import type { Stair } from '@/domain/stair/types';
+import { MIN_TOUCH_TARGET } from '@/lib/theme';
 
 /** The sheets' notices, shortened to leave the screen to the figures. */
 export function SawAlerts({ stair, format }: { stair: Stair; format: LengthFormat }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Figure, fitFigureSize } from '../../components/ui/Figure';
-import { Prose } from '../../components/ui/Prose';
-import { formatCount } from '../../domain/length/formatLength';
-import type { LengthFormat } from '../../domain/length/units';
-import { getCutRows } from '../../domain/report/cutRows';
-import { listMarkRows } from '../../domain/report/markingGuide';
-import type { Stair } from '../../domain/stair/types';
+import { AppText } from '@/components/ui/AppText';
+import { Figure, fitFigureSize } from '@/components/ui/Figure';
+import { Prose } from '@/components/ui/Prose';
+import { formatCount } from '@/domain/length/formatLength';
+import type { LengthFormat } from '@/domain/length/units';
+import { getCutRows } from '@/domain/report/cutRows';
+import { listMarkRows } from '@/domain/report/markingGuide';
+import type { Stair } from '@/domain/stair/types';
 import { MarkStepper } from './MarkStepper';
 import { FIGURE_LINE_HEIGHT } from './sawLayout';
 

@@ -1,4 +1,4 @@
-import type { Size } from '../../domain/geometry';
+import type { Size } from '@/domain/geometry';
 
 export const SAW_MARGIN = 16;
 export const SAW_GAP = 14;

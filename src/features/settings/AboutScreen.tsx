@@ -1,11 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { SheetScreen } from '@/components/shared/SheetScreen';
+import { AppText } from '@/components/ui/AppText';
+import { ScrollColumn } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { BUILDING_CODES, CODE_IDS, describeCodeScope } from '@/domain/codes/buildingCodes';
 import logo from '../../../assets/logo.png';
 import packageJson from '../../../package.json';
-import { SheetScreen } from '../../components/shared/SheetScreen';
-import { AppText } from '../../components/ui/AppText';
-import { ScrollColumn } from '../../components/ui/Screen';
-import { Section } from '../../components/ui/Section';
-import { BUILDING_CODES, CODE_IDS, describeCodeScope } from '../../domain/codes/buildingCodes';
 import { TextRows } from './TextRows';
 
 const CODE_ROWS = CODE_IDS.map((codeId) => ({

@@ -1,6 +1,6 @@
-import { SheetScreen } from '../../components/shared/SheetScreen';
-import { ScrollColumn } from '../../components/ui/Screen';
-import { DISCLAIMER_SECTIONS } from '../../domain/help/disclaimer';
+import { SheetScreen } from '@/components/shared/SheetScreen';
+import { ScrollColumn } from '@/components/ui/Screen';
+import { DISCLAIMER_SECTIONS } from '@/domain/help/disclaimer';
 import { TextRows } from './TextRows';
 
 export function DisclaimerScreen() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { RowGroup } from '../../components/ui/Card';
+import { AppText } from '@/components/ui/AppText';
+import { RowGroup } from '@/components/ui/Card';
 
 export function TextRows({ rows }: { rows: { title: string; text: string }[] }) {
   return (

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { HelpTarget } from '../../components/shared/HelpTarget';
-import { AppText } from '../../components/ui/AppText';
-import { RowGroup } from '../../components/ui/Card';
-import { Figure } from '../../components/ui/Figure';
-import { NO_VALUE } from '../../domain/report/cutRows';
-import { MARK_TABLE_HEADINGS, type MarkRow } from '../../domain/report/markingGuide';
-import { FIGURE_SIZES } from '../../lib/theme';
+import { HelpTarget } from '@/components/shared/HelpTarget';
+import { AppText } from '@/components/ui/AppText';
+import { RowGroup } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
+import { NO_VALUE } from '@/domain/report/cutRows';
+import { MARK_TABLE_HEADINGS, type MarkRow } from '@/domain/report/markingGuide';
+import { FIGURE_SIZES } from '@/lib/theme';
 
 export function MarkTable({ rows }: { rows: MarkRow[] }) {
   const columnStyles = [styles.numberColumn, styles.distanceColumn, styles.heightColumn];

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { HelpTarget } from '../../components/shared/HelpTarget';
-import { RowGroup } from '../../components/ui/Card';
-import { Figure } from '../../components/ui/Figure';
-import { Prose } from '../../components/ui/Prose';
-import type { MarkingStep } from '../../domain/report/markingGuide';
-import { FIGURE_SIZES } from '../../lib/theme';
+import { HelpTarget } from '@/components/shared/HelpTarget';
+import { RowGroup } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
+import { Prose } from '@/components/ui/Prose';
+import type { MarkingStep } from '@/domain/report/markingGuide';
+import { FIGURE_SIZES } from '@/lib/theme';
 
 export function MarkingSteps({ steps }: { steps: MarkingStep[] }) {
   return (

@@ -1,33 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { FigureCell } from '../../components/shared/FigureCell';
-import { HelpTarget } from '../../components/shared/HelpTarget';
-import { SheetScreen } from '../../components/shared/SheetScreen';
-import { StairNotices } from '../../components/shared/StairNotices';
-import { TappableDrawing } from '../../components/shared/TappableDrawing';
-import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
-import { NoticeList } from '../../components/ui/Notice';
-import { Prose } from '../../components/ui/Prose';
-import { ScrollColumn } from '../../components/ui/Screen';
-import { Section } from '../../components/ui/Section';
-import { createBoardDrawing } from '../../domain/drawing/createBoardDrawing';
-import { createEndCutDrawing } from '../../domain/drawing/createEndCutDrawing';
-import { createSquareDrawing } from '../../domain/drawing/createSquareDrawing';
-import type { Drawing } from '../../domain/drawing/drawing';
-import type { LengthFormat } from '../../domain/length/units';
-import { getCutRows } from '../../domain/report/cutRows';
-import { describeBoardLayout } from '../../domain/report/lumberList';
+import { FigureCell } from '@/components/shared/FigureCell';
+import { HelpTarget } from '@/components/shared/HelpTarget';
+import { SheetScreen } from '@/components/shared/SheetScreen';
+import { StairNotices } from '@/components/shared/StairNotices';
+import { TappableDrawing } from '@/components/shared/TappableDrawing';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { NoticeList } from '@/components/ui/Notice';
+import { Prose } from '@/components/ui/Prose';
+import { ScrollColumn } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { createBoardDrawing } from '@/domain/drawing/createBoardDrawing';
+import { createEndCutDrawing } from '@/domain/drawing/createEndCutDrawing';
+import { createSquareDrawing } from '@/domain/drawing/createSquareDrawing';
+import type { Drawing } from '@/domain/drawing/drawing';
+import type { LengthFormat } from '@/domain/length/units';
+import { getCutRows } from '@/domain/report/cutRows';
+import { describeBoardLayout } from '@/domain/report/lumberList';
 import {
   describeSquareSetting,
   getRoundingAdvisory,
   listMarkingSteps,
   listMarkRows,
-} from '../../domain/report/markingGuide';
-import { hasStringer } from '../../domain/stair/stairQueries';
-import type { Stair } from '../../domain/stair/types';
-import { useContentWidth } from '../../lib/layoutHooks';
-import { FIGURE_SIZES } from '../../lib/theme';
-import { useCurrentStair, useLengthFormat } from '../../store/storeHooks';
+} from '@/domain/report/markingGuide';
+import { hasStringer } from '@/domain/stair/stairQueries';
+import type { Stair } from '@/domain/stair/types';
+import { useContentWidth } from '@/lib/layoutHooks';
+import { FIGURE_SIZES } from '@/lib/theme';
+import { useCurrentStair, useLengthFormat } from '@/store/storeHooks';
 import { MarkingSteps } from './MarkingSteps';
 import { MarkTable } from './MarkTable';
 

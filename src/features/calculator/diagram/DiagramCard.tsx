@@ -1,20 +1,17 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '../../../components/ui/AppText';
-import { Card } from '../../../components/ui/Card';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import {
   createElevationDrawing,
   MIN_DIMENSIONED_HEIGHT,
-} from '../../../domain/drawing/createElevationDrawing';
-import { createPlaceholderDrawing } from '../../../domain/drawing/createPlaceholderDrawing';
-import { describeElevation } from '../../../domain/drawing/describeElevation';
-import type { Size } from '../../../domain/geometry';
-
-import { useFontScale } from '../../../lib/layoutHooks';
-import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '../../../store/storeHooks';
+} from '@/domain/drawing/createElevationDrawing';
+import { createPlaceholderDrawing } from '@/domain/drawing/createPlaceholderDrawing';
+import { describeElevation } from '@/domain/drawing/describeElevation';
+import type { Size } from '@/domain/geometry';
+import { useFontScale } from '@/lib/layoutHooks';
+import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '@/store/storeHooks';
 import { staleStyles } from '../staleStyles';
-
 import { measureStatusChip, StatusChip } from './StatusChip';
 import { ZoomableDrawing } from './ZoomableDrawing';
 

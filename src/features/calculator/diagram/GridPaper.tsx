@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Size } from '../../../domain/geometry';
-import { usePalette } from '../../../lib/theme';
+import type { Size } from '@/domain/geometry';
+import { usePalette } from '@/lib/theme';
 
 const GRID_SPACING = 18;
 

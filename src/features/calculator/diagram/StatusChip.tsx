@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
-import { Icon } from '../../../components/ui/Icon';
-import { Touchable } from '../../../components/ui/Touchable';
-import { BUILDING_CODES } from '../../../domain/codes/buildingCodes';
-import { getFailingRules } from '../../../domain/codes/checks';
-import type { Size } from '../../../domain/geometry';
-import { findFieldWithShownFailure } from '../../../domain/input/editSession';
-import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
-import { getCheckedHeadroomMm } from '../../../domain/stair/stairQueries';
-import type { Stair } from '../../../domain/stair/types';
-import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '../../../lib/theme';
-import { useEditor } from '../../../store/storeHooks';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { BUILDING_CODES } from '@/domain/codes/buildingCodes';
+import { getFailingRules } from '@/domain/codes/checks';
+import type { Size } from '@/domain/geometry';
+import { findFieldWithShownFailure } from '@/domain/input/editSession';
+import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
+import { getCheckedHeadroomMm } from '@/domain/stair/stairQueries';
+import type { Stair } from '@/domain/stair/types';
+import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
+import { useEditor } from '@/store/storeHooks';
 import { STATUS_APPEARANCES } from '../results/statusAppearance';
 
 /** The chip lies on the drawing, so its text grows only this much with the system size. */

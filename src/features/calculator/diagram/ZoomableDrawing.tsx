@@ -2,14 +2,13 @@ import { createContext } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { DrawingView } from '../../../components/shared/DrawingView';
-import { useLabelTap } from '../../../components/shared/useLabelTap';
-import { RoundButton } from '../../../components/ui/RoundButton';
-import type { Drawing } from '../../../domain/drawing/drawing';
-
-import type { Viewport } from '../../../domain/drawing/viewport';
-import { createStyleHook } from '../../../lib/theme';
-import { useRequiredContext } from '../../../lib/useRequiredContext';
+import { DrawingView } from '@/components/shared/DrawingView';
+import { useLabelTap } from '@/components/shared/useLabelTap';
+import { RoundButton } from '@/components/ui/RoundButton';
+import type { Drawing } from '@/domain/drawing/drawing';
+import type { Viewport } from '@/domain/drawing/viewport';
+import { createStyleHook } from '@/lib/theme';
+import { useRequiredContext } from '@/lib/useRequiredContext';
 import { GridPaper } from './GridPaper';
 import { useZoomGestures } from './useZoomGestures';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { INITIAL_VIEWPORT, panViewport, zoomViewport } from '../../../domain/drawing/viewport';
-import type { Size } from '../../../domain/geometry';
+import { INITIAL_VIEWPORT, panViewport, zoomViewport } from '@/domain/drawing/viewport';
+import type { Size } from '@/domain/geometry';
 
 /**
  * During a gesture, the UI thread transforms a view and React does not render. When the gesture

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { CODE_OPTIONS } from '../../../components/shared/codeOptions';
-import { InfoButton } from '../../../components/shared/HelpTarget';
-import { AppText } from '../../../components/ui/AppText';
-import { SegmentedPicker } from '../../../components/ui/SegmentedPicker';
-import { describeCodeScope } from '../../../domain/codes/buildingCodes';
-import { applyCodeChange } from '../../../domain/project/projectEdits';
-import { useEditor } from '../../../store/storeHooks';
+import { CODE_OPTIONS } from '@/components/shared/codeOptions';
+import { InfoButton } from '@/components/shared/HelpTarget';
+import { AppText } from '@/components/ui/AppText';
+import { SegmentedPicker } from '@/components/ui/SegmentedPicker';
+import { describeCodeScope } from '@/domain/codes/buildingCodes';
+import { applyCodeChange } from '@/domain/project/projectEdits';
+import { useEditor } from '@/store/storeHooks';
 
 export function CodePicker() {
   const codeId = useEditor((state) => state.session.project.codeId);

@@ -1,6 +1,6 @@
-import { Prose } from '../../../components/ui/Prose';
-import { LENGTH_FIELDS } from '../../../domain/project/lengthFields';
-import { useEditor } from '../../../store/storeHooks';
+import { Prose } from '@/components/ui/Prose';
+import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
+import { useEditor } from '@/store/storeHooks';
 import { TextLink } from '../TextLink';
 import type { LengthFieldView } from './useLengthField';
 

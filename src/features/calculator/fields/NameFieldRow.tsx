@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../../components/ui/TextField';
-import { parseProjectName } from '../../../domain/project/projectName';
-import { useEditor } from '../../../store/storeHooks';
+import { TextField } from '@/components/ui/TextField';
+import { parseProjectName } from '@/domain/project/projectName';
+import { useEditor } from '@/store/storeHooks';
 import { useTrackedView } from '../FormScrollView';
 import { FieldLabel } from './FieldLabel';
 

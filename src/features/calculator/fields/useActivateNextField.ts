@@ -1,5 +1,5 @@
-import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '../../../domain/project/lengthFields';
-import { useEditorStore } from '../../../store/storeHooks';
+import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
+import { useEditorStore } from '@/store/storeHooks';
 import { useFormUiStore } from '../formUiStore';
 
 /** Returns a function that moves to the next visible field, or closes the keypad after the last. */

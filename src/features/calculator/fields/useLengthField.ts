@@ -1,16 +1,16 @@
 import { useShallow } from 'zustand/react/shallow';
-import { getFieldText, getShownFailure } from '../../../domain/input/editSession';
-import { describeFieldFailure } from '../../../domain/input/validateFieldText';
-import { formatLength } from '../../../domain/length/formatLength';
+import { getFieldText, getShownFailure } from '@/domain/input/editSession';
+import { describeFieldFailure } from '@/domain/input/validateFieldText';
+import { formatLength } from '@/domain/length/formatLength';
 import {
+  describeDefault,
   getEffectiveValueMm,
   getResetLabel,
-  describeDefault,
   isFieldEdited,
-} from '../../../domain/project/fieldDefaults';
-import type { LengthFieldId } from '../../../domain/project/lengthFields';
-import { NO_VALUE } from '../../../domain/report/cutRows';
-import { useEditor, useLengthFormat } from '../../../store/storeHooks';
+} from '@/domain/project/fieldDefaults';
+import type { LengthFieldId } from '@/domain/project/lengthFields';
+import { NO_VALUE } from '@/domain/report/cutRows';
+import { useEditor, useLengthFormat } from '@/store/storeHooks';
 
 export type LengthFieldView = ReturnType<typeof useLengthField>;
 

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/ui/Button';
-import { Prose } from '../../../components/ui/Prose';
-import { describeRisers } from '../../../domain/report/cutRows';
-import { useAppSize } from '../../../lib/layoutHooks';
-import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '../../../lib/theme';
-import { useAndroidBack } from '../../../lib/useAndroidBack';
+import { Button } from '@/components/ui/Button';
+import { Prose } from '@/components/ui/Prose';
+import { describeRisers } from '@/domain/report/cutRows';
+import { useAppSize } from '@/lib/layoutHooks';
+import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
+import { useAndroidBack } from '@/lib/useAndroidBack';
 import {
   useDisplayedStair,
   useEditor,
   useIsResultCurrent,
   useLengthFormat,
-} from '../../../store/storeHooks';
+} from '@/store/storeHooks';
 import { staleStyles } from '../staleStyles';
 import { KeypadKey } from './KeypadKey';
 import { getKeypadRows } from './keypadLayouts';

@@ -1,5 +1,5 @@
-import type { TextKey } from '../../../domain/input/keypadEditing';
-import type { LengthFormat } from '../../../domain/length/units';
+import type { TextKey } from '@/domain/input/keypadEditing';
+import type { LengthFormat } from '@/domain/length/units';
 
 export type KeyAction = TextKey | { type: 'step'; direction: 1 | -1 } | { type: 'next' };
 

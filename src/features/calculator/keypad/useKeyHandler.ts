@@ -1,8 +1,8 @@
-import { getFieldText } from '../../../domain/input/editSession';
-import { applyTextKey, stepFieldValue } from '../../../domain/input/keypadEditing';
-import { formatLength } from '../../../domain/length/formatLength';
-import { getEffectiveValueMm } from '../../../domain/project/fieldDefaults';
-import { useEditorStore, useLengthFormat } from '../../../store/storeHooks';
+import { getFieldText } from '@/domain/input/editSession';
+import { applyTextKey, stepFieldValue } from '@/domain/input/keypadEditing';
+import { formatLength } from '@/domain/length/formatLength';
+import { getEffectiveValueMm } from '@/domain/project/fieldDefaults';
+import { useEditorStore, useLengthFormat } from '@/store/storeHooks';
 import { useActivateNextField } from '../fields/useActivateNextField';
 import { useFormUiStore, WHOLE_TEXT_SELECTED } from '../formUiStore';
 import type { KeyAction } from './keypadLayouts';

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { HelpTarget } from '../../../components/shared/HelpTarget';
-import { AppText } from '../../../components/ui/AppText';
-import { Figure } from '../../../components/ui/Figure';
-import { Icon } from '../../../components/ui/Icon';
-import { Prose } from '../../../components/ui/Prose';
-import { STATUS_LABELS, type CheckRow } from '../../../domain/codes/describeCheck';
-import { NO_VALUE } from '../../../domain/report/cutRows';
-import { useIsTextLarge } from '../../../lib/layoutHooks';
-import { FIGURE_SIZES } from '../../../lib/theme';
+import { HelpTarget } from '@/components/shared/HelpTarget';
+import { AppText } from '@/components/ui/AppText';
+import { Figure } from '@/components/ui/Figure';
+import { Icon } from '@/components/ui/Icon';
+import { Prose } from '@/components/ui/Prose';
+import { STATUS_LABELS, type CheckRow } from '@/domain/codes/describeCheck';
+import { NO_VALUE } from '@/domain/report/cutRows';
+import { useIsTextLarge } from '@/lib/layoutHooks';
+import { FIGURE_SIZES } from '@/lib/theme';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 export function CheckRowView({ rule, label, value, limit, status, note }: CheckRow) {

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { RowGroup } from '../../../components/ui/Card';
-import { NoticeList } from '../../../components/ui/Notice';
-import { Section } from '../../../components/ui/Section';
-import { BUILDING_CODES } from '../../../domain/codes/buildingCodes';
-import { describeCheck } from '../../../domain/codes/describeCheck';
-import { findRemedy } from '../../../domain/codes/fixes';
-import type { Project } from '../../../domain/project/project';
-import { listReminderAdvisories } from '../../../domain/report/advisories';
-import type { Stair } from '../../../domain/stair/types';
-import { useLengthFormat } from '../../../store/storeHooks';
+import { RowGroup } from '@/components/ui/Card';
+import { NoticeList } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { BUILDING_CODES } from '@/domain/codes/buildingCodes';
+import { describeCheck } from '@/domain/codes/describeCheck';
+import { findRemedy } from '@/domain/codes/fixes';
+import type { Project } from '@/domain/project/project';
+import { listReminderAdvisories } from '@/domain/report/advisories';
+import type { Stair } from '@/domain/stair/types';
+import { useLengthFormat } from '@/store/storeHooks';
 import { CheckRowView } from './CheckRowView';
 import { RemedyView } from './RemedyView';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { FigureCell } from '../../../components/shared/FigureCell';
-import { fitFigureSize } from '../../../components/ui/Figure';
-import { getCutRows, listSiteRows, type CutRow } from '../../../domain/report/cutRows';
-import { useFontScale, useIsTextLarge } from '../../../lib/layoutHooks';
-import { createStyleHook, FIGURE_SIZES, RADII, SPACING } from '../../../lib/theme';
-import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '../../../store/storeHooks';
+import { FigureCell } from '@/components/shared/FigureCell';
+import { fitFigureSize } from '@/components/ui/Figure';
+import { getCutRows, listSiteRows, type CutRow } from '@/domain/report/cutRows';
+import { useFontScale, useIsTextLarge } from '@/lib/layoutHooks';
+import { createStyleHook, FIGURE_SIZES, RADII, SPACING } from '@/lib/theme';
+import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '@/store/storeHooks';
 import { staleStyles } from '../staleStyles';
 import { FirstRiserCutCell } from './FirstRiserCutCell';
 import { RiserStepper } from './RiserStepper';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { FigureCell } from '../../../components/shared/FigureCell';
-import type { CutRow } from '../../../domain/report/cutRows';
-import { useEditor } from '../../../store/storeHooks';
+import { FigureCell } from '@/components/shared/FigureCell';
+import type { CutRow } from '@/domain/report/cutRows';
+import { useEditor } from '@/store/storeHooks';
 import { TextLink } from '../TextLink';
 
 /** The first riser cut, with the tread thickness it assumes as a link to that field. */

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { Prose } from '../../../components/ui/Prose';
-import type { Fix, Remedy } from '../../../domain/codes/fixes';
-import { useServices } from '../../../services/ServicesContext';
-import { useEditor, useIsResultCurrent } from '../../../store/storeHooks';
+import { Button } from '@/components/ui/Button';
+import { Prose } from '@/components/ui/Prose';
+import type { Fix, Remedy } from '@/domain/codes/fixes';
+import { useServices } from '@/services/ServicesContext';
+import { useEditor, useIsResultCurrent } from '@/store/storeHooks';
 
 export function RemedyView({ fix, note }: Remedy) {
   const { haptics } = useServices();

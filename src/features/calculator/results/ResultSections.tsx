@@ -1,15 +1,15 @@
 import { useDeferredValue, type Ref } from 'react';
 import { View } from 'react-native';
-import { NoticeList } from '../../../components/ui/Notice';
-import { screenStyles } from '../../../components/ui/Screen';
-import { listWarnings, NO_STRINGER_ADVISORY } from '../../../domain/report/advisories';
-import { hasStringer } from '../../../domain/stair/stairQueries';
+import { NoticeList } from '@/components/ui/Notice';
+import { screenStyles } from '@/components/ui/Screen';
+import { listWarnings, NO_STRINGER_ADVISORY } from '@/domain/report/advisories';
+import { hasStringer } from '@/domain/stair/stairQueries';
 import {
   useDisplayedStair,
   useEditor,
   useIsResultCurrent,
   useLengthFormat,
-} from '../../../store/storeHooks';
+} from '@/store/storeHooks';
 import { staleStyles } from '../staleStyles';
 import { ChecksPanel } from './ChecksPanel';
 

@@ -1,10 +1,10 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { findTargetForRiserCount, setFieldValue } from '../../../domain/project/projectEdits';
-import { useServices } from '../../../services/ServicesContext';
-import type { EditorSlice } from '../../../store/editorStore';
-import { useEditor, useEditorStore, useIsResultCurrent } from '../../../store/storeHooks';
+import { Button } from '@/components/ui/Button';
+import { findTargetForRiserCount, setFieldValue } from '@/domain/project/projectEdits';
+import { useServices } from '@/services/ServicesContext';
+import type { EditorSlice } from '@/store/editorStore';
+import { useEditor, useEditorStore, useIsResultCurrent } from '@/store/storeHooks';
 
 export function RiserStepper() {
   return (

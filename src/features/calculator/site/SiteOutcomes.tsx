@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Prose } from '../../../components/ui/Prose';
-import { findRunRemedy } from '../../../domain/codes/fixes';
-import { describeOpening, describeRunFit } from '../../../domain/report/siteOutcomes';
-import { useDisplayedStair, useLengthFormat } from '../../../store/storeHooks';
+import { Prose } from '@/components/ui/Prose';
+import { findRunRemedy } from '@/domain/codes/fixes';
+import { describeOpening, describeRunFit } from '@/domain/report/siteOutcomes';
+import { useDisplayedStair, useLengthFormat } from '@/store/storeHooks';
 import { RemedyView } from '../results/RemedyView';
 
 export function OpeningOutcome() {

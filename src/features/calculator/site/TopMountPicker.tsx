@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { DrawingView } from '../../../components/shared/DrawingView';
-import { AppText } from '../../../components/ui/AppText';
-import { Icon } from '../../../components/ui/Icon';
-import { Touchable } from '../../../components/ui/Touchable';
-import { createMountDrawing } from '../../../domain/drawing/createMountDrawing';
-import { TOP_MOUNTS, type TopMount } from '../../../domain/stair/types';
-import { createStyleHook, RADII } from '../../../lib/theme';
-import { useServices } from '../../../services/ServicesContext';
-import { useEditor } from '../../../store/storeHooks';
+import { DrawingView } from '@/components/shared/DrawingView';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { createMountDrawing } from '@/domain/drawing/createMountDrawing';
+import { TOP_MOUNTS, type TopMount } from '@/domain/stair/types';
+import { createStyleHook, RADII } from '@/lib/theme';
+import { useServices } from '@/services/ServicesContext';
+import { useEditor } from '@/store/storeHooks';
 
 const LABELS: Record<TopMount, string> = { belowFloor: 'One step down', flush: 'Flush' };
 const PICTURE_SIZE = { width: 112, height: 72 };
