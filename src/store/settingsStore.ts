@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
+import { decodeSettings } from '@/domain/formats/storedFormats';
 import { INITIAL_SETTINGS, type Settings } from '@/domain/project/settings';
-import { decodeSettings } from '@/domain/project/storedFormats';
 import type { KeyValueStore } from '@/services/services';
 import { SETTINGS_KEY } from '@/services/storage/storageKeys';
 import type { WriteQueue } from '@/services/storage/writeQueue';

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { getFailingRules } from '@/domain/codes/checks';
-import { describeCheck } from '@/domain/codes/describeCheck';
-import { findRemedy, findRunRemedy } from '@/domain/codes/fixes';
+import { findRemedy, findRunRemedy } from '@/domain/fixes/fixes';
+import { decodeProject } from '@/domain/formats/storedFormats';
 import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import { applyCodeChange } from '@/domain/project/projectEdits';
-import { decodeProject } from '@/domain/project/storedFormats';
+import { describeCheck } from '@/domain/report/describeCheck';
 import { formatArbitrary, projectArbitrary } from '../support/arbitraries';
 import {
   convertInches,

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
+import { decodeProject } from '@/domain/formats/storedFormats';
 import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import {
   applyCodeChange,
   findTargetForRiserCount,
   setFieldValue,
 } from '@/domain/project/projectEdits';
-import { decodeProject } from '@/domain/project/storedFormats';
 import { codeIdArbitrary, projectArbitrary } from '../support/arbitraries';
 import { createTestProject, getCheck } from '../support/fixtures';
 

@@ -6,9 +6,9 @@ import {
   listWarnings,
 } from '@/domain/report/advisories';
 import { listSiteRows } from '@/domain/report/cutRows';
-import { abbreviateSiteConditions } from '@/domain/report/describeSiteConditions';
 import { listLumberRows, selectStockBoard } from '@/domain/report/lumberList';
 import { getRoundingAdvisory, listMarkingSteps } from '@/domain/report/markingGuide';
+import { abbreviateSiteConditions } from '@/domain/report/siteReport';
 import { convertInches, createTestStair, IMPERIAL, METRIC } from '../support/fixtures';
 
 const listTitles = (advisories) => advisories.map((advisory) => advisory.title);

@@ -1,6 +1,5 @@
 import { BUILDING_CODES } from '../codes/buildingCodes';
 import type { CheckStatus } from '../codes/checks';
-import { describeCheck, STATUS_LABELS, type CheckRow } from '../codes/describeCheck';
 import { createElevationDrawing } from '../drawing/createElevationDrawing';
 import type { LengthFormat } from '../length/units';
 import {
@@ -11,8 +10,9 @@ import {
   NO_STRINGER_ADVISORY,
 } from '../report/advisories';
 import { getCutRows, listSiteRows, NO_VALUE, type CutRow } from '../report/cutRows';
-import { describeSiteConditions } from '../report/describeSiteConditions';
+import { describeCheck, STATUS_LABELS, type CheckRow } from '../report/describeCheck';
 import { EXCEEDS_STOCK, listLumberRows, type LumberRow } from '../report/lumberList';
+import { describeSiteConditions } from '../report/siteReport';
 import { hasStringer, isStockExceeded } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { clampValue } from '../tolerance';

@@ -1,14 +1,13 @@
 import { BUILDING_CODES } from '../codes/buildingCodes';
 import { getFailingRules } from '../codes/checks';
-import { listRuleLabels } from '../codes/describeCheck';
 import { fillLengths } from '../length/fillLengths';
 import { formatLength, formatMaximum, formatMinimum } from '../length/formatLength';
 import { MM_PER_FOOT, type LengthFormat } from '../length/units';
 import { getRunShortfallMm, hasStringer, isLandingRequired } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { isAbove, isBelow } from '../tolerance';
-import { describeSiteConditions } from './describeSiteConditions';
-import { describeRunFit } from './siteOutcomes';
+import { listRuleLabels } from './describeCheck';
+import { describeRunFit, describeSiteConditions } from './siteReport';
 
 export type AdvisoryKind = 'failure' | 'warning' | 'information' | 'handrail' | 'guard';
 

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { FormScrollView, type RevealView } from '@/components/form/FormScrollView';
 import { screenStyles } from '@/components/ui/Screen';
 import { useAppSize, useMeasuredSize } from '@/lib/layoutHooks';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
@@ -8,7 +9,6 @@ import { DiagramCard } from './diagram/DiagramCard';
 import { CodePicker } from './fields/CodePicker';
 import { PrimaryFields } from './fields/PrimaryFields';
 import { StairDetails } from './fields/StairDetails';
-import { FormScrollView, type RevealView } from './FormScrollView';
 import { CutSheet } from './results/CutSheet';
 import { ChecksSection, WarningsSection } from './results/ResultSections';
 import { SiteConditions } from './site/SiteConditions';

@@ -1,5 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { createFormUiStore, followEditor, FormUiContext } from '@/components/form/formUiStore';
+import { Keypad } from '@/components/form/Keypad';
 import { HelpHost } from '@/components/shared/HelpHost';
 import { SaveFailureBanner } from '@/components/shared/SaveFailureBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -7,8 +9,6 @@ import { useAppStores, useEditor, useEditorStore } from '@/store/storeHooks';
 import { ActionBar } from './ActionBar';
 import { CalculatorBody } from './CalculatorBody';
 import { CalculatorHeader } from './CalculatorHeader';
-import { createFormUiStore, followEditor, FormUiContext } from './formUiStore';
-import { Keypad } from './keypad/Keypad';
 
 export function CalculatorScreen() {
   const { flushWrites } = useAppStores();

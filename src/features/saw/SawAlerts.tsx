@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Prose } from '@/components/ui/Prose';
 import type { LengthFormat } from '@/domain/length/units';
 import { getFailureAdvisory, listWarnings } from '@/domain/report/advisories';
-import { abbreviateSiteConditions } from '@/domain/report/describeSiteConditions';
+import { abbreviateSiteConditions } from '@/domain/report/siteReport';
 import type { Stair } from '@/domain/stair/types';
 import { MIN_TOUCH_TARGET } from '@/lib/theme';
 

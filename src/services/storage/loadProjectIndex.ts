@@ -1,5 +1,5 @@
+import { decodeIndex, decodeProject } from '@/domain/formats/storedFormats';
 import { summarizeProject, type ProjectSummary } from '@/domain/project/projectSummary';
-import { decodeIndex, decodeProject } from '@/domain/project/storedFormats';
 import type { KeyValueStore } from '../services';
 import { getProjectKey, INDEX_KEY, listProjectIds } from './storageKeys';
 

@@ -1,6 +1,6 @@
+import { decodeProject, encodeIndex } from '@/domain/formats/storedFormats';
 import type { Project } from '@/domain/project/project';
 import { summarizeProject, type ProjectSummary } from '@/domain/project/projectSummary';
-import { decodeProject, encodeIndex } from '@/domain/project/storedFormats';
 import type { KeyValueStore } from '../services';
 import { loadProjectIndex } from './loadProjectIndex';
 import { getProjectKey, INDEX_KEY } from './storageKeys';

@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { staleStyles } from '@/components/form/staleStyles';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import {
@@ -11,7 +12,6 @@ import { describeElevation } from '@/domain/drawing/describeElevation';
 import type { Size } from '@/domain/geometry';
 import { useFontScale } from '@/lib/layoutHooks';
 import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '@/store/storeHooks';
-import { staleStyles } from '../staleStyles';
 import { measureStatusChip, StatusChip } from './StatusChip';
 import { ZoomableDrawing } from './ZoomableDrawing';
 

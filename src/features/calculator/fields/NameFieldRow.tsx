@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldLabel } from '@/components/form/FieldLabel';
+import { useTrackedView } from '@/components/form/FormScrollView';
 import { TextField } from '@/components/ui/TextField';
 import { parseProjectName } from '@/domain/project/projectName';
 import { useEditor } from '@/store/storeHooks';
-import { useTrackedView } from '../FormScrollView';
-import { FieldLabel } from './FieldLabel';
 
 export function NameFieldRow() {
   const name = useEditor((state) => state.session.project.name);

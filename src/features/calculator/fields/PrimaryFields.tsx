@@ -1,4 +1,8 @@
 import { View } from 'react-native';
+import { FieldNote } from '@/components/form/FieldNote';
+import { useTrackedView } from '@/components/form/FormScrollView';
+import { LengthInput } from '@/components/form/LengthInput';
+import { useLengthField, type LengthFieldView } from '@/components/form/useLengthField';
 import { InfoButton } from '@/components/shared/HelpTarget';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,10 +12,6 @@ import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { useIsTextLarge } from '@/lib/layoutHooks';
 import { createStyleHook, FIGURE_SIZES, MIN_TOUCH_TARGET } from '@/lib/theme';
 import { useEditor, useLengthFormat } from '@/store/storeHooks';
-import { useTrackedView } from '../FormScrollView';
-import { FieldNote } from './FieldNote';
-import { LengthInput } from './LengthInput';
-import { useLengthField, type LengthFieldView } from './useLengthField';
 
 const CARD_GAP = 8;
 const CARD_PADDING = 13;

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { FieldLabel } from '@/components/form/FieldLabel';
+import { LengthFieldRow } from '@/components/form/LengthFieldRow';
 import { RowGroup } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { Prose } from '@/components/ui/Prose';
@@ -8,8 +10,6 @@ import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { BOARD_THICKNESS_MM, BOARD_WIDTH_MM } from '@/domain/stair/materials';
 import { FIGURE_SIZES } from '@/lib/theme';
 import { useLengthFormat } from '@/store/storeHooks';
-import { FieldLabel } from './FieldLabel';
-import { LengthFieldRow } from './LengthFieldRow';
 import { NameFieldRow } from './NameFieldRow';
 
 const DETAIL_FIELD_IDS = LENGTH_FIELD_IDS.filter(

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { staleStyles } from '@/components/form/staleStyles';
 import { FigureCell } from '@/components/shared/FigureCell';
 import { fitFigureSize } from '@/components/ui/Figure';
 import { getCutRows, listSiteRows, type CutRow } from '@/domain/report/cutRows';
 import { useFontScale, useIsTextLarge } from '@/lib/layoutHooks';
 import { createStyleHook, FIGURE_SIZES, RADII, SPACING } from '@/lib/theme';
 import { useDisplayedStair, useIsResultCurrent, useLengthFormat } from '@/store/storeHooks';
-import { staleStyles } from '../staleStyles';
 import { FirstRiserCutCell } from './FirstRiserCutCell';
 import { RiserStepper } from './RiserStepper';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { FigureCell } from '@/components/shared/FigureCell';
+import { TextLink } from '@/components/ui/TextLink';
 import type { CutRow } from '@/domain/report/cutRows';
 import { useEditor } from '@/store/storeHooks';
-import { TextLink } from '../TextLink';
 
 /** The first riser cut, with the tread thickness it assumes as a link to that field. */
 export function FirstRiserCutCell({

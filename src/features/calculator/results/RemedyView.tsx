@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Prose } from '@/components/ui/Prose';
-import type { Fix, Remedy } from '@/domain/codes/fixes';
+import type { Fix, Remedy } from '@/domain/fixes/fixes';
 import { useServices } from '@/services/ServicesContext';
 import { useEditor, useIsResultCurrent } from '@/store/storeHooks';
 

@@ -1,5 +1,6 @@
 import { useDeferredValue, type Ref } from 'react';
 import { View } from 'react-native';
+import { staleStyles } from '@/components/form/staleStyles';
 import { NoticeList } from '@/components/ui/Notice';
 import { screenStyles } from '@/components/ui/Screen';
 import { listWarnings, NO_STRINGER_ADVISORY } from '@/domain/report/advisories';
@@ -10,7 +11,6 @@ import {
   useIsResultCurrent,
   useLengthFormat,
 } from '@/store/storeHooks';
-import { staleStyles } from '../staleStyles';
 import { ChecksPanel } from './ChecksPanel';
 
 // These sections are deferred, so that a keystroke draws the diagram and the cut sheet first.

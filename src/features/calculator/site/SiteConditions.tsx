@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { FieldLabel } from '@/components/form/FieldLabel';
+import { useFormUiStore } from '@/components/form/formUiStore';
+import { LengthFieldRow } from '@/components/form/LengthFieldRow';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,12 +12,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatLength } from '@/domain/length/formatLength';
 import { toSpokenText } from '@/domain/length/measurementText';
 import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
-import { abbreviateSiteConditions } from '@/domain/report/describeSiteConditions';
+import { abbreviateSiteConditions } from '@/domain/report/siteReport';
 import { STRINGER_SPACINGS_MM } from '@/domain/stair/siteConditions';
 import { useEditor, useEditorStore, useLengthFormat } from '@/store/storeHooks';
-import { FieldLabel } from '../fields/FieldLabel';
-import { LengthFieldRow } from '../fields/LengthFieldRow';
-import { useFormUiStore } from '../formUiStore';
 import { OpeningOutcome, RunOutcome } from './SiteOutcomes';
 import { TopMountPicker } from './TopMountPicker';
 

@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Prose } from '@/components/ui/Prose';
-import { findRunRemedy } from '@/domain/codes/fixes';
-import { describeOpening, describeRunFit } from '@/domain/report/siteOutcomes';
+import { findRunRemedy } from '@/domain/fixes/fixes';
+import { describeOpening, describeRunFit } from '@/domain/report/siteReport';
 import { useDisplayedStair, useLengthFormat } from '@/store/storeHooks';
 import { RemedyView } from '../results/RemedyView';
 

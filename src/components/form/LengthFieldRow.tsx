@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { FieldError } from '@/components/ui/FieldError';
 import { LENGTH_FIELDS, type LengthFieldId } from '@/domain/project/lengthFields';
 import { useFontScale, useIsTextLarge } from '@/lib/layoutHooks';
 import { createStyleHook, FIGURE_SIZES, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
-import { useTrackedView } from '../FormScrollView';
+import { AppText } from '../ui/AppText';
+import { FieldError } from '../ui/FieldError';
 import { FieldLabel } from './FieldLabel';
 import { FieldNote } from './FieldNote';
+import { useTrackedView } from './FormScrollView';
 import { LengthInput } from './LengthInput';
 import { useLengthField } from './useLengthField';
 

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { Prose } from '@/components/ui/Prose';
 import { toSpokenText } from '@/domain/length/measurementText';
 import type { ColorRole } from '@/lib/palettes';
 import { MIN_TOUCH_TARGET, TEXT_VARIANTS } from '@/lib/theme';
+import { Prose } from './Prose';
 
 interface TextLinkProps {
   label: string;

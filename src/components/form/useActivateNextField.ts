@@ -1,6 +1,6 @@
 import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { useEditorStore } from '@/store/storeHooks';
-import { useFormUiStore } from '../formUiStore';
+import { useFormUiStore } from './formUiStore';
 
 /** Returns a function that moves to the next visible field, or closes the keypad after the last. */
 export function useActivateNextField(): () => void {

@@ -1,11 +1,11 @@
+import { BUILDING_CODES, type CheckRule } from '../codes/buildingCodes';
+import type { Check, CheckStatus } from '../codes/checks';
 import { fillLengths } from '../length/fillLengths';
 import { formatLength } from '../length/formatLength';
 import { getGridStepMm, MM_PER_INCH, type LengthFormat } from '../length/units';
 import { isHeadroomFromOpening } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { isInRange, roundToInteger } from '../tolerance';
-import { BUILDING_CODES, type CheckRule } from './buildingCodes';
-import type { Check, CheckStatus } from './checks';
 
 const RULE_LABELS: Record<CheckRule, string> = {
   riser: 'Riser',

@@ -7,9 +7,9 @@ import {
   type Ref,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { screenStyles } from '@/components/ui/Screen';
 import { SPACING } from '@/lib/theme';
 import { useRequiredContext } from '@/lib/useRequiredContext';
+import { screenStyles } from '../ui/Screen';
 
 /** Scrolls the least distance that shows `view`. If it is too tall, its top is shown. */
 export type RevealView = (view: View) => void;

@@ -8,7 +8,7 @@ import { clampValue } from '@/domain/tolerance';
 import { useFontScale } from '@/lib/layoutHooks';
 import { FONTS, MONO_GLYPH_WIDTH, usePalette } from '@/lib/theme';
 import { useEditorStore } from '@/store/storeHooks';
-import { useFormUiStore } from '../formUiStore';
+import { useFormUiStore } from './formUiStore';
 import { useActivateNextField } from './useActivateNextField';
 import type { LengthFieldView } from './useLengthField';
 

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/components/ui/Button';
-import { Prose } from '@/components/ui/Prose';
 import { describeRisers } from '@/domain/report/cutRows';
 import { useAppSize } from '@/lib/layoutHooks';
 import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
@@ -12,9 +10,11 @@ import {
   useIsResultCurrent,
   useLengthFormat,
 } from '@/store/storeHooks';
-import { staleStyles } from '../staleStyles';
+import { Button } from '../ui/Button';
+import { Prose } from '../ui/Prose';
 import { KeypadKey } from './KeypadKey';
 import { getKeypadRows } from './keypadLayouts';
+import { staleStyles } from './staleStyles';
 import { useKeyHandler } from './useKeyHandler';
 
 const MIN_HEIGHT_FOR_TALL_KEYS = 740;

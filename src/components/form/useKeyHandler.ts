@@ -3,9 +3,9 @@ import { applyTextKey, stepFieldValue } from '@/domain/input/keypadEditing';
 import { formatLength } from '@/domain/length/formatLength';
 import { getEffectiveValueMm } from '@/domain/project/fieldDefaults';
 import { useEditorStore, useLengthFormat } from '@/store/storeHooks';
-import { useActivateNextField } from '../fields/useActivateNextField';
-import { useFormUiStore, WHOLE_TEXT_SELECTED } from '../formUiStore';
+import { useFormUiStore, WHOLE_TEXT_SELECTED } from './formUiStore';
 import type { KeyAction } from './keypadLayouts';
+import { useActivateNextField } from './useActivateNextField';
 
 /** Returns a function that applies a key to the active field. */
 export function useKeyHandler(): (action: KeyAction) => void {

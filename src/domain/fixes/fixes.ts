@@ -1,3 +1,5 @@
+import { BUILDING_CODES, type CheckRule } from '../codes/buildingCodes';
+import { getFailingRules, type Check } from '../codes/checks';
 import { formatLength } from '../length/formatLength';
 import { getGridStepMm, roundToGrid, type LengthFormat } from '../length/units';
 import { calculateProjectStair } from '../project/calculateProjectStair';
@@ -5,14 +7,12 @@ import { LENGTH_FIELDS } from '../project/lengthFields';
 import type { Project } from '../project/project';
 import { recalculateRisers, setFieldValue, type ProjectEdit } from '../project/projectEdits';
 import { describeRisers } from '../report/cutRows';
-import { describePassingOpening } from '../report/siteOutcomes';
+import { listRuleLabels } from '../report/describeCheck';
+import { describePassingOpening } from '../report/siteReport';
 import { calculateStair } from '../stair/calculateStair';
 import { getRunShortfallMm, isRuleFailing } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { clampValue, isBelow, isInRange, roundToInteger } from '../tolerance';
-import { BUILDING_CODES, type CheckRule } from './buildingCodes';
-import { getFailingRules, type Check } from './checks';
-import { listRuleLabels } from './describeCheck';
 
 export interface Fix {
   /** States the outcome, such as `Set going to 11"`. */

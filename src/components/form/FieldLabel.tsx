@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { InfoButton } from '@/components/shared/HelpTarget';
-import { AppText } from '@/components/ui/AppText';
 import type { HelpKey } from '@/domain/help/help';
+import { InfoButton } from '../shared/HelpTarget';
+import { AppText } from '../ui/AppText';
 
 export function FieldLabel({ label, helpKey }: { label: string; helpKey: HelpKey }) {
   return (

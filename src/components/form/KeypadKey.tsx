@@ -1,8 +1,8 @@
-import { AppText } from '@/components/ui/AppText';
-import { Figure } from '@/components/ui/Figure';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { createStyleHook, FIGURE_SIZES, RADII } from '@/lib/theme';
+import { AppText } from '../ui/AppText';
+import { Figure } from '../ui/Figure';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import type { KeyAction, KeyDefinition } from './keypadLayouts';
 
 interface KeypadKeyProps {

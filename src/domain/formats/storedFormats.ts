@@ -1,13 +1,13 @@
 import { CODE_IDS } from '../codes/buildingCodes';
 import { FRACTION_DENOMINATORS, UNITS } from '../length/units';
+import { LENGTH_FIELD_IDS, LENGTH_FIELDS, type LengthFieldId } from '../project/lengthFields';
+import { isCodeDefaultField, type Project } from '../project/project';
+import { parseProjectName } from '../project/projectName';
+import type { ProjectSummary } from '../project/projectSummary';
+import type { Settings } from '../project/settings';
 import { STRINGER_SPACINGS_MM } from '../stair/siteConditions';
 import { TOP_MOUNTS } from '../stair/types';
 import { isInRange } from '../tolerance';
-import { LENGTH_FIELD_IDS, LENGTH_FIELDS, type LengthFieldId } from './lengthFields';
-import { isCodeDefaultField, type Project } from './project';
-import { parseProjectName } from './projectName';
-import type { ProjectSummary } from './projectSummary';
-import type { Settings } from './settings';
 
 // Each decoder returns null for text that is missing, malformed or of another schema version.
 

@@ -1,7 +1,7 @@
-import { Prose } from '@/components/ui/Prose';
 import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { useEditor } from '@/store/storeHooks';
-import { TextLink } from '../TextLink';
+import { Prose } from '../ui/Prose';
+import { TextLink } from '../ui/TextLink';
 import type { LengthFieldView } from './useLengthField';
 
 /** The line under a field: how its text was read, else a reset link, else what its default is. */
