@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { applyUrlScenario } from './standIns/applyUrlScenario';
-import { imitatePhone } from './standIns/imitatePhone';
+import { patchBrowserBehavior } from './standIns/patchBrowserBehavior';
 import { previewServices } from './standIns/previewServices';
 
-imitatePhone();
+patchBrowserBehavior();
 const services = applyUrlScenario(previewServices);
 
 registerRootComponent(() => <App services={services} />);

@@ -65,7 +65,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 /** Moves one finger along each path. `beforeRelease` runs while the fingers are still down. */
-export async function dragFingers(
+export async function dispatchTouchDrag(
   page: Page,
   paths: [start: Point, end: Point][],
   beforeRelease?: () => Promise<unknown>,
@@ -106,7 +106,7 @@ export function getPinchPaths(
 
 export async function swipeLeft(page: Page, target: Locator): Promise<void> {
   const { x, y } = await getCenter(target);
-  await dragFingers(page, [
+  await dispatchTouchDrag(page, [
     [
       { x: x + 70, y },
       { x: x - 70, y },
@@ -119,5 +119,5 @@ export async function swipeLeft(page: Page, target: Locator): Promise<void> {
 /** Holds a finger on the row until its menu opens. */
 export async function openRowMenu(page: Page, row: Locator): Promise<void> {
   const center = await getCenter(row);
-  await dragFingers(page, [[center, center]], () => getButton(page, 'Duplicate').waitFor());
+  await dispatchTouchDrag(page, [[center, center]], () => getButton(page, 'Duplicate').waitFor());
 }

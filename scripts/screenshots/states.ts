@@ -6,7 +6,7 @@ import {
   type SampleDefinition,
 } from '../../dev/sampleProjects';
 import {
-  dragFingers,
+  dispatchTouchDrag,
   enterLength,
   getButton,
   getCenter,
@@ -71,7 +71,7 @@ const MANY_PROJECTS = [
   ),
 ];
 
-const tap =
+const createTapStep =
   (name: string | RegExp): Step =>
   (page) =>
     tapButton(page, name);
@@ -88,7 +88,7 @@ const scrollToText = (text: string) => scrollTo((page) => page.getByText(text));
 const openMenu: Step = (page) => openRowMenu(page, getProjectRow(page, 'Back deck'));
 const swipeRow: Step = (page) => swipeLeft(page, getProjectRow(page, 'Workshop mezzanine'));
 const openSettings: Step = (page) => page.getByRole('tab', { name: 'Settings' }).tap();
-const search =
+const createSearchStep =
   (query: string): Step =>
   (page) =>
     page.getByRole('searchbox').fill(query);
@@ -113,13 +113,13 @@ export const SCREEN_STATES: ScreenState[] = [
     createSampleProject(STAIRS.sixtyRisers),
   ]),
   createListState('projects-swiped', SAMPLE_PROJECTS, swipeRow),
-  createListState('projects-delete', SAMPLE_PROJECTS, swipeRow, tap('Delete')),
+  createListState('projects-delete', SAMPLE_PROJECTS, swipeRow, createTapStep('Delete')),
   createListState('projects-menu', SAMPLE_PROJECTS, openMenu),
-  createListState('projects-rename', SAMPLE_PROJECTS, openMenu, tap('Rename'), (page) =>
+  createListState('projects-rename', SAMPLE_PROJECTS, openMenu, createTapStep('Rename'), (page) =>
     getField(page, 'Project name').fill(LONG_NAME),
   ),
-  createListState('projects-search', MANY_PROJECTS, search('lot')),
-  createListState('projects-no-match', MANY_PROJECTS, search('attic')),
+  createListState('projects-search', MANY_PROJECTS, createSearchStep('lot')),
+  createListState('projects-no-match', MANY_PROJECTS, createSearchStep('attic')),
   createListState('projects-unreadable', [
     ...SAMPLE_PROJECTS,
     createSampleProject({ name: 'Out of range', goingMm: 1 }),
@@ -131,11 +131,11 @@ export const SCREEN_STATES: ScreenState[] = [
     fault: 'storage',
   },
 
-  createListState('calculator-new', [], tap('New project')),
+  createListState('calculator-new', [], createTapStep('New project')),
   createStairState('calculator-passing', 'passing'),
   createStairState('calculator-metric', 'metric'),
-  createStairState('calculator-failing', 'failing', tap(/checks fail/)),
-  createListState('calculator-keypad', [], tap('New project'), (page) =>
+  createStairState('calculator-failing', 'failing', createTapStep(/checks fail/)),
+  createListState('calculator-keypad', [], createTapStep('New project'), (page) =>
     tapKeys(page, '8', 'ft', '9'),
   ),
   createStairState('calculator-keypad-metric', 'metric', (page) => getField(page, 'Nosing').tap()),
@@ -150,9 +150,9 @@ export const SCREEN_STATES: ScreenState[] = [
   createStairState('calculator-throat', 'thinThroat'),
   createStairState('calculator-reminders', 'passing', scrollToText('Reminders')),
   createStairState('calculator-details', 'thinThroat', scrollToText('Stair details')),
-  createStairState('calculator-popover', 'passing', tap('About total rise')),
+  createStairState('calculator-popover', 'passing', createTapStep('About total rise')),
   createStairState('calculator-zoomed', 'passing', async (page) =>
-    dragFingers(page, getPinchPaths(await getCenter(getDiagram(page)), 30, 110)),
+    dispatchTouchDrag(page, getPinchPaths(await getCenter(getDiagram(page)), 30, 110)),
   ),
   createStairState('calculator-single-riser', 'singleRiser'),
   createStairState('calculator-60-risers', 'sixtyRisers'),
@@ -160,13 +160,13 @@ export const SCREEN_STATES: ScreenState[] = [
   createStairState(
     'calculator-site-top',
     'site',
-    tap('Site conditions'),
+    createTapStep('Site conditions'),
     scrollTo((page) => getButton(page, 'Site conditions')),
   ),
   createStairState(
     'calculator-site-bottom',
     'site',
-    tap('Site conditions'),
+    createTapStep('Site conditions'),
     scrollToText('Opening length'),
   ),
   {
@@ -176,30 +176,47 @@ export const SCREEN_STATES: ScreenState[] = [
     fault: 'storage',
   },
 
-  ...SHEET_STAIRS.map((stair) => createStairState(`lumber-${stair}`, stair, tap('Lumber'))),
-  ...SHEET_STAIRS.map((stair) => createStairState(`square-${stair}`, stair, tap('Square'))),
-  createStairState('square-stringer', 'passing', tap('Square'), scrollToText('The whole stringer')),
+  ...SHEET_STAIRS.map((stair) =>
+    createStairState(`lumber-${stair}`, stair, createTapStep('Lumber')),
+  ),
+  ...SHEET_STAIRS.map((stair) =>
+    createStairState(`square-${stair}`, stair, createTapStep('Square')),
+  ),
+  createStairState(
+    'square-stringer',
+    'passing',
+    createTapStep('Square'),
+    scrollToText('The whole stringer'),
+  ),
   createStairState(
     'square-stringer-tall',
     'tall',
-    tap('Square'),
+    createTapStep('Square'),
     scrollToText('The whole stringer'),
   ),
-  createStairState('square-marks', 'passing', tap('Square'), scrollToText('Stop the saw')),
+  createStairState(
+    'square-marks',
+    'passing',
+    createTapStep('Square'),
+    scrollToText('Stop the saw'),
+  ),
   ...SAW_STAIRS.map((stair) =>
-    createStairState(`saw-portrait-${stair}`, stair, tap('Show at Saw')),
+    createStairState(`saw-portrait-${stair}`, stair, createTapStep('Show at Saw')),
   ),
   ...SAW_STAIRS.map((stair) => ({
-    ...createStairState(`saw-landscape-${stair}`, stair, tap('Show at Saw')),
+    ...createStairState(`saw-landscape-${stair}`, stair, createTapStep('Show at Saw')),
     isLandscape: true,
   })),
 
-  { ...createStairState('pdf-creating', 'passing', tap('Export PDF')), fault: 'slow-pdf' },
-  createStairState('pdf-ready', 'passing', tap('Export PDF')),
-  { ...createStairState('pdf-failed', 'passing', tap('Export PDF')), fault: 'pdf' },
-  { ...createStairState('recovery', 'passing', tap('Export PDF')), fault: 'render' },
+  {
+    ...createStairState('pdf-creating', 'passing', createTapStep('Export PDF')),
+    fault: 'slow-pdf',
+  },
+  createStairState('pdf-ready', 'passing', createTapStep('Export PDF')),
+  { ...createStairState('pdf-failed', 'passing', createTapStep('Export PDF')), fault: 'pdf' },
+  { ...createStairState('recovery', 'passing', createTapStep('Export PDF')), fault: 'render' },
 
   createListState('settings', [], openSettings),
-  createListState('settings-about', [], openSettings, tap('About')),
-  createListState('settings-disclaimer', [], openSettings, tap('Disclaimer')),
+  createListState('settings-about', [], openSettings, createTapStep('About')),
+  createListState('settings-disclaimer', [], openSettings, createTapStep('Disclaimer')),
 ];

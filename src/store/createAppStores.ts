@@ -26,7 +26,7 @@ export function createAppStores({
     settings,
     projectList,
     openEditor,
-    flushWrites: writeQueue.flush,
+    flushWrites: writeQueue.flushWrites,
 
     /** Never rejects: unreadable data is reported through `projectList`. */
     async loadStoredData(): Promise<void> {

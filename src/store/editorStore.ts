@@ -41,10 +41,10 @@ export function createEditorStore(project: Project, repository: ProjectRepositor
       if (session.project !== previous.session.project) {
         repository.saveProject({ ...session.project, updatedAt: Date.now() });
       }
-      const isRedrawn = session.displayedProject !== previous.session.displayedProject;
+      const hasProjectChanged = session.displayedProject !== previous.session.displayedProject;
       set({
         session,
-        stair: isRedrawn ? calculateProjectStair(session.displayedProject) : previous.stair,
+        stair: hasProjectChanged ? calculateProjectStair(session.displayedProject) : previous.stair,
       });
     }
 

@@ -24,10 +24,10 @@ export function createProjectListStore(
   return createStore<ProjectListSlice>((set, get) => {
     const listNames = () => repository.getListing().summaries.map((summary) => summary.name);
 
-    function saveAtOnce(project: Project) {
+    function saveImmediately(project: Project) {
       repository.saveProject(project);
       get().refreshList();
-      writeQueue.flush();
+      writeQueue.flushWrites();
     }
 
     return {
@@ -48,7 +48,7 @@ export function createProjectListStore(
           units: settings.defaultUnits,
           createdAt: Date.now(),
         });
-        saveAtOnce(project);
+        saveImmediately(project);
         return project;
       },
 
@@ -63,19 +63,19 @@ export function createProjectListStore(
         if (!project) return;
         const name = createCopyName(project.name, listNames());
         const now = Date.now();
-        saveAtOnce({ ...project, id: createId(), name, createdAt: now, updatedAt: now });
+        saveImmediately({ ...project, id: createId(), name, createdAt: now, updatedAt: now });
       },
 
       async renameProject(id, name) {
         const project = await get().readProject(id);
         if (project && project.name !== name)
-          saveAtOnce({ ...project, name, updatedAt: Date.now() });
+          saveImmediately({ ...project, name, updatedAt: Date.now() });
       },
 
       deleteProject(id) {
         repository.deleteProject(id);
         get().refreshList();
-        writeQueue.flush();
+        writeQueue.flushWrites();
       },
     };
   });

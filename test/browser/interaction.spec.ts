@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import {
-  dragFingers,
+  dispatchTouchDrag,
   getButton,
   getCenter,
   getDiagram,
@@ -24,7 +24,7 @@ async function readViewBox(page) {
 }
 
 async function zoomIn(page, target) {
-  await dragFingers(page, getPinchPaths(await getCenter(target), 25, 70));
+  await dispatchTouchDrag(page, getPinchPaths(await getCenter(target), 25, 70));
   await getButton(page, 'Reset zoom').waitFor();
 }
 
@@ -112,7 +112,7 @@ test.describe('the diagram', () => {
     await zoomIn(page, getDiagram(page));
     const before = await readViewBox(page);
     const { x, y } = await getCenter(getDiagram(page));
-    await dragFingers(page, [
+    await dispatchTouchDrag(page, [
       [
         { x, y },
         { x: x - 80, y },
@@ -125,7 +125,7 @@ test.describe('the diagram', () => {
     await zoomIn(page, getDiagram(page));
     const fieldCenter = await getCenter(getField(page, 'Going'));
     const { x, y } = await getCenter(getDiagram(page));
-    await dragFingers(page, [
+    await dispatchTouchDrag(page, [
       [
         { x, y: y + 60 },
         { x, y: y - 60 },

@@ -21,7 +21,7 @@ import {
   stringerStairArbitrary,
 } from '../support/arbitraries';
 import { createTestStair, IMPERIAL } from '../support/fixtures';
-import { areConvexPolygonsApart, getCorners } from '../support/polygons';
+import { areConvexPolygonsDisjoint, getCorners } from '../support/polygons';
 
 const PHONE_FRAME = { width: 356, height: 258 };
 const STATUS_CHIP = { width: 154, height: 53 };
@@ -50,10 +50,10 @@ function listLabelFaults(drawing, reservedCorner = { width: 0, height: 0 }) {
     );
     const overlapped = drawing.labels
       .slice(0, index)
-      .filter((other) => !areConvexPolygonsApart(corners, getCorners(other)));
+      .filter((other) => !areConvexPolygonsDisjoint(corners, getCorners(other)));
     return [
       ...(isInside ? [] : [`${label.text} leaves the frame`]),
-      ...(areConvexPolygonsApart(corners, reserved) ? [] : [`${label.text} is under the chip`]),
+      ...(areConvexPolygonsDisjoint(corners, reserved) ? [] : [`${label.text} is under the chip`]),
       ...overlapped.map((other) => `${label.text} overlaps ${other.text}`),
     ];
   });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { getFailingRules } from '@/domain/codes/checks';
-import { findRemedy, findRunRemedy } from '@/domain/fixes/fixes';
+import { findCheckFix, findRunFix } from '@/domain/fixes/fixes';
 import { decodeProject } from '@/domain/formats/storedFormats';
 import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import { applyCodeChange } from '@/domain/project/projectEdits';
@@ -15,9 +15,9 @@ import {
   METRIC,
 } from '../support/fixtures';
 
-function findRuleRemedy(project, rule, format = IMPERIAL) {
+function findRuleFix(project, rule, format = IMPERIAL) {
   const stair = calculateProjectStair(project);
-  return findRemedy(project, stair, getCheck(stair, rule), format);
+  return findCheckFix(project, stair, getCheck(stair, rule), format);
 }
 
 function describeRule(overrides, rule, format = IMPERIAL) {
@@ -30,33 +30,30 @@ describe('fixes', () => {
     ['riser', 'Recalculate: 15 risers at 7"'],
     ['going', 'Set going to 11"'],
   ])('the %s fix after a switch to IBC is labelled %s', (rule, label) => {
-    expect(findRuleRemedy(applyCodeChange(createTestProject(), 'IBC2021'), rule).fix.label).toBe(
+    expect(findRuleFix(applyCodeChange(createTestProject(), 'IBC2021'), rule).fix.label).toBe(
       label,
     );
   });
 
   test('the pitch fix is the nearest going within 42 degrees', () => {
     const project = createTestProject({ codeId: 'UKPartK', totalRiseMm: 2600, goingMm: 220 });
-    expect(findRuleRemedy(project, 'pitch', METRIC).fix.label).toBe('Set going to 223 mm');
+    expect(findRuleFix(project, 'pitch', METRIC).fix.label).toBe('Set going to 223 mm');
   });
 
   test('the nosing fix is the nearest limit on the display grid', () => {
     const project = createTestProject({ codeId: 'NBC2020', nosingMm: 25.4 });
-    expect(findRuleRemedy(project, 'nosing').fix.label).toBe('Set nosing to 15/16"');
+    expect(findRuleFix(project, 'nosing').fix.label).toBe('Set nosing to 15/16"');
   });
 
   test('the width fix is the minimum on the display grid', () => {
-    expect(findRuleRemedy(createTestProject({ widthMm: 800 }), 'width').fix.label).toBe(
+    expect(findRuleFix(createTestProject({ widthMm: 800 }), 'width').fix.label).toBe(
       'Set stair width to 36"',
     );
   });
 
   test('a rise with no legal riser count says so', () => {
-    const remedy = findRuleRemedy(
-      createTestProject({ codeId: 'UKPartK', totalRiseMm: 260 }),
-      'riser',
-    );
-    expect(remedy).toEqual({
+    const offer = findRuleFix(createTestProject({ codeId: 'UKPartK', totalRiseMm: 260 }), 'riser');
+    expect(offer).toEqual({
       fix: null,
       note: expect.stringContaining('No number of equal risers'),
     });
@@ -69,19 +66,19 @@ describe('fixes', () => {
       targetRiserMm: 200,
       goingMm: 250,
     });
-    expect(findRuleRemedy(project, 'riser').note).toBe('This makes risers in flight fail.');
+    expect(findRuleFix(project, 'riser').note).toBe('This makes risers in flight fail.');
   });
 
   test('a headroom failure at the opening states the opening that passes', () => {
     const project = createTestProject({ upperFloorThicknessMm: 254, openingLengthMm: 2800 });
-    expect(findRuleRemedy(project, 'headroom').note).toContain('at least 121 3/4"');
+    expect(findRuleFix(project, 'headroom').note).toContain('at least 121 3/4"');
   });
 
   test('an offered fix makes its row pass and leaves a valid record', () => {
     fc.assert(
       fc.property(projectArbitrary, formatArbitrary, (project, format) => {
         for (const rule of getFailingRules(calculateProjectStair(project).checks)) {
-          const { fix } = findRuleRemedy(project, rule, format);
+          const { fix } = findRuleFix(project, rule, format);
           if (!fix) continue;
           const fixed = decodeProject(JSON.stringify(fix.edit(project)));
           expect(getCheck(calculateProjectStair(fixed), rule).status).toBe('pass');
@@ -97,19 +94,19 @@ describe('the going that fits the available run', () => {
       goingMm: convertInches(11),
       availableRunMm: convertInches(136),
     });
-    expect(findRunRemedy(stair, IMPERIAL).fix.label).toBe('Set going to 10 5/16"');
+    expect(findRunFix(stair, IMPERIAL).fix.label).toBe('Set going to 10 5/16"');
   });
 
   test('is not offered if it would fail the code', () => {
-    const remedy = findRunRemedy(createTestStair({ availableRunMm: convertInches(100) }), IMPERIAL);
-    expect(remedy).toEqual({ fix: null, note: expect.stringContaining('No going fits') });
+    const offer = findRunFix(createTestStair({ availableRunMm: convertInches(100) }), IMPERIAL);
+    expect(offer).toEqual({ fix: null, note: expect.stringContaining('No going fits') });
   });
 
   test('always fits, and fails no row that passed', () => {
     fc.assert(
       fc.property(projectArbitrary, formatArbitrary, (project, format) => {
         const stair = calculateProjectStair(project);
-        const fix = findRunRemedy(stair, format)?.fix;
+        const fix = findRunFix(stair, format)?.fix;
         if (!fix) return;
         const fixed = calculateProjectStair(fix.edit(project));
         expect(fixed.spareRunMm).toBeGreaterThan(-1e-6);

@@ -1,6 +1,6 @@
 // Independent of the geometry in src/, so that a fault there cannot hide itself.
 
-function getTurn(origin, first, second) {
+function getCrossProduct(origin, first, second) {
   return (
     (first.x - origin.x) * (second.y - origin.y) - (first.y - origin.y) * (second.x - origin.x)
   );
@@ -11,7 +11,10 @@ function listEdges(polygon) {
 }
 
 function areEdgesCrossing([a, b], [c, d]) {
-  return getTurn(a, b, c) * getTurn(a, b, d) < -1e-9 && getTurn(c, d, a) * getTurn(c, d, b) < -1e-9;
+  return (
+    getCrossProduct(a, b, c) * getCrossProduct(a, b, d) < -1e-9 &&
+    getCrossProduct(c, d, a) * getCrossProduct(c, d, b) < -1e-9
+  );
 }
 
 export function isSimplePolygon(polygon) {
@@ -22,15 +25,15 @@ export function isSimplePolygon(polygon) {
 }
 
 /** Two convex polygons are apart if one lies wholly beyond an edge of the other. */
-export function areConvexPolygonsApart(first, second) {
-  const isBeyondEdge = (polygon, other) =>
+export function areConvexPolygonsDisjoint(first, second) {
+  const isSeparatedByEdge = (polygon, other) =>
     listEdges(polygon).some(([start, end]) =>
-      other.every((point) => getTurn(start, end, point) <= 0),
+      other.every((point) => getCrossProduct(start, end, point) <= 0),
     );
-  return isBeyondEdge(first, second) || isBeyondEdge(second, first);
+  return isSeparatedByEdge(first, second) || isSeparatedByEdge(second, first);
 }
 
-/** The corners of a rotated rectangle, in the winding order that `areConvexPolygonsApart` needs. */
+/** The corners of a rotated rectangle, in the winding order that `areConvexPolygonsDisjoint` needs. */
 export function getCorners({ center, width, height, angleDeg = 0 }) {
   const angle = (angleDeg * Math.PI) / 180;
   return [

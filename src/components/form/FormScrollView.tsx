@@ -39,7 +39,7 @@ export function FormScrollView({ children, ref }: { children: ReactNode; ref: Re
   const visibleHeight = useRef(0);
   const tracked = useRef<{ view: View; top: number | null } | null>(null);
 
-  const revealView: RevealView = (view) => {
+  const scrollIntoView: RevealView = (view) => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_x, top, _width, height) => {
       let offset = scrollOffset.current;
@@ -55,18 +55,18 @@ export function FormScrollView({ children, ref }: { children: ReactNode; ref: Re
       scrollRef.current?.scrollTo({ y, animated: false });
     });
   };
-  useImperativeHandle(ref, () => revealView);
+  useImperativeHandle(ref, () => scrollIntoView);
 
   const trackView: TrackView = (view) => {
     tracked.current = { view, top: null };
-    revealView(view);
+    scrollIntoView(view);
     return () => {
       if (tracked.current?.view === view) tracked.current = null;
     };
   };
 
   function revealTrackedView() {
-    if (tracked.current) revealView(tracked.current.view);
+    if (tracked.current) scrollIntoView(tracked.current.view);
   }
 
   return (

@@ -18,14 +18,14 @@ export function createBoardDrawing(stair: Stair, format: LengthFormat, width: nu
   const boardLengthMm = selectStockBoard(stair, format)?.lengthMm ?? stair.stringerLengthMm;
   const areaWidth = width - 2 * SIDE_MARGIN;
   const boardHeight = Math.min(MAX_BOARD_HEIGHT, (areaWidth * BOARD_WIDTH_MM) / boardLengthMm);
-  const { project, scale } = fitProjection(
+  const { projectPoint, scale } = fitProjection(
     { minX: 0, maxX: boardLengthMm, minY: -BOARD_WIDTH_MM, maxY: 0 },
     { x: SIDE_MARGIN, y: NUMBER_ROW_HEIGHT, width: areaWidth, height: boardHeight },
   );
 
   const marks = [{ number: 0, distanceMm: 0 }, ...listTapeMarks(stair)].map((mark) => ({
     text: String(mark.number),
-    position: project({ x: mark.distanceMm, y: 0 }),
+    position: projectPoint({ x: mark.distanceMm, y: 0 }),
   }));
   // Where two-digit numbers would touch, only every nth mark is numbered.
   const numberPitch = measureLabel('00', 'plain').width + 4;
@@ -41,8 +41,10 @@ export function createBoardDrawing(stair: Stair, format: LengthFormat, width: nu
       ...measureLabel(text, 'plain'),
     }));
 
-  const board = getRectangleCorners(0, 0, boardLengthMm, -BOARD_WIDTH_MM).map(project);
-  const outline = getStringerOutline(stair).map((point) => project(toBoardPoint(stair, point)));
+  const board = getRectangleCorners(0, 0, boardLengthMm, -BOARD_WIDTH_MM).map(projectPoint);
+  const outline = getStringerOutline(stair).map((point) =>
+    projectPoint(toBoardPoint(stair, point)),
+  );
   const ticks = marks.map(({ position }) => [position, addOffset(position, 0, -TICK_LENGTH)]);
   return {
     width,

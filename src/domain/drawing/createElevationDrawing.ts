@@ -11,7 +11,7 @@ import {
   measureRiseColumn,
 } from './elevationDimensions';
 import { drawFlight, drawFloors, getFlightHull } from './elevationShapes';
-import { locateSite, type ElevationSite } from './elevationSite';
+import { getSiteGeometry, type SiteGeometry } from './elevationSite';
 import { createLabelLayout } from './labelLayout';
 import { fitProjection } from './projection';
 
@@ -28,7 +28,7 @@ export function createElevationDrawing(
   frame: Size,
   reservedCorner = NO_RESERVED_CORNER,
 ): Drawing {
-  const site = locateSite(stair);
+  const site = getSiteGeometry(stair);
   const isDimensioned =
     frame.height >= MIN_DIMENSIONED_HEIGHT && frame.width >= MIN_DIMENSIONED_WIDTH;
   const area = isDimensioned
@@ -44,7 +44,7 @@ export function createElevationDrawing(
   ]);
   layout.avoidArea(getFlightHull(stair, projection));
   shapes.push(drawGuides(context), ...drawDimensions(listDimensions(context), layout));
-  const floorY = projection.project({ x: 0, y: 0 }).y;
+  const floorY = projection.projectPoint({ x: 0, y: 0 }).y;
   layout.avoidArea(getRectangleCorners(0, floorY, frame.width, frame.height));
   listStringerLabels(context).forEach(layout.addLabelIfClear);
   return { ...frame, shapes, labels: layout.labels };
@@ -52,7 +52,7 @@ export function createElevationDrawing(
 
 function getDimensionedArea(
   stair: Stair,
-  site: ElevationSite,
+  site: SiteGeometry,
   format: LengthFormat,
   frame: Size,
   reservedCorner: Size,

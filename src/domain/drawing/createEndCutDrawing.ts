@@ -40,7 +40,7 @@ export function createEndCutDrawing(
   const endMarkNumber = isBottom ? 0 : stair.treadCount + 1;
   const endMarkX = endMarkNumber * stair.stepDiagonalMm;
   // Zero-width bounds put the end mark at `x` and take the scale from the board width alone.
-  const { project } = fitProjection(
+  const { projectPoint } = fitProjection(
     { minX: endMarkX, maxX: endMarkX, minY: -BOARD_WIDTH_MM, maxY: 0 },
     {
       x: isBottom ? END_MARGIN : frame.width - END_MARGIN,
@@ -49,12 +49,12 @@ export function createEndCutDrawing(
       height: frame.height - 1.3 * VERTICAL_MARGIN,
     },
   );
-  const toFrame = (point: Point) => project(toBoardPoint(stair, point));
+  const toFrame = (point: Point) => projectPoint(toBoardPoint(stair, point));
 
   const layout = createLabelLayout(frame);
   const ticks: Point[][] = [];
   for (let number = 0; number <= stair.treadCount + 1; number += 1) {
-    const position = project({ x: number * stair.stepDiagonalMm, y: 0 });
+    const position = projectPoint({ x: number * stair.stepDiagonalMm, y: 0 });
     const text = String(number);
     const margin = measureLabel(text, 'plain').width;
     if (position.x < margin || position.x > frame.width - margin) continue;
@@ -78,8 +78,8 @@ export function createEndCutDrawing(
   }));
 
   const farX = isBottom ? frame.width : 0;
-  const topCorner = project({ x: endMarkX, y: 0 });
-  const bottomCorner = project({ x: endMarkX, y: -BOARD_WIDTH_MM });
+  const topCorner = projectPoint({ x: endMarkX, y: 0 });
+  const bottomCorner = projectPoint({ x: endMarkX, y: -BOARD_WIDTH_MM });
   const boardEdges = [
     { x: farX, y: topCorner.y },
     topCorner,

@@ -3,7 +3,7 @@ import { calculateStair } from '../stair/calculateStair';
 import type { StairInput, TopMount } from '../stair/types';
 import type { Drawing } from './drawing';
 import { drawFlight, drawFloors } from './elevationShapes';
-import { locateSite } from './elevationSite';
+import { getSiteGeometry } from './elevationSite';
 import { fitProjection } from './projection';
 
 const EXAMPLE_INPUT: StairInput = {
@@ -31,7 +31,7 @@ export function createMountDrawing(topMount: TopMount, frame: Size): Drawing {
     { x: 0, y: 0, ...frame },
   );
   const shapes = [
-    ...drawFloors(stair, locateSite(stair), projection, frame),
+    ...drawFloors(stair, getSiteGeometry(stair), projection, frame),
     ...drawFlight(stair, projection),
   ];
   return { ...frame, shapes, labels: [] };

@@ -33,12 +33,12 @@ const RISER_TO_GOING_RATIO = 0.78;
 
 /** Draws a half-built stair with an unknown rise, for screens that have no result to show. */
 export function createPlaceholderDrawing(frame: Size, margin: number): Drawing {
-  const { project } = fitProjection(
+  const { projectPoint } = fitProjection(
     { minX: -1, maxX: 6.4, minY: 0, maxY: 5 * RISER_TO_GOING_RATIO },
     { x: margin, y: margin, width: frame.width - 2 * margin, height: frame.height - 2 * margin },
   );
   const toFrame = ([x, y]: readonly [number, number]) =>
-    project({ x, y: y * RISER_TO_GOING_RATIO });
+    projectPoint({ x, y: y * RISER_TO_GOING_RATIO });
   const layout = createLabelLayout(frame);
   const riseShapes = drawDimensions(
     [

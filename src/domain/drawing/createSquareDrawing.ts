@@ -34,7 +34,7 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
   const tongueMark = toBoardPoint(0, stair.riserMm);
   const boardBottom = { x: 0, y: -BOARD_WIDTH_MM };
 
-  const { project } = fitProjection(getBounds([...square, boardBottom]), {
+  const { projectPoint } = fitProjection(getBounds([...square, boardBottom]), {
     x: MARGIN,
     y: MARGIN,
     width: frame.width - 2 * MARGIN,
@@ -42,15 +42,15 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
   });
   const getNotch = (stepOffset: number) =>
     [bladeMark, heel, tongueMark].map((point) =>
-      project(addOffset(point, stepOffset * stair.stepDiagonalMm, 0)),
+      projectPoint(addOffset(point, stepOffset * stair.stepDiagonalMm, 0)),
     );
   const board = getRectangleCorners(
     -2,
-    project(bladeMark).y,
+    projectPoint(bladeMark).y,
     frame.width + 2,
-    project(boardBottom).y,
+    projectPoint(boardBottom).y,
   );
-  const graduations = listGraduations(format, toBoardPoint).map((line) => line.map(project));
+  const graduations = listGraduations(format, toBoardPoint).map((line) => line.map(projectPoint));
 
   const layout = createLabelLayout(frame);
   layout.avoidArea(getNotch(0));
@@ -61,24 +61,24 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
         helpKey: 'blade',
         text: `Blade ${toText(goingMm)}`,
         kind: 'edge',
-        start: project(bladeMark),
-        end: project(heel),
+        start: projectPoint(bladeMark),
+        end: projectPoint(heel),
         labelOffset: { x: -14, y: 16 },
       },
       {
         helpKey: 'tongue',
         text: `Tongue ${toText(stair.riserMm)}`,
         kind: 'edge',
-        start: project(heel),
-        end: project(tongueMark),
+        start: projectPoint(heel),
+        end: projectPoint(tongueMark),
         labelOffset: { x: 18, y: 0 },
       },
       {
         helpKey: 'throat',
         text: `Throat ${toText(stair.throatMm)}`,
         kind: 'line',
-        start: project(heel),
-        end: project(boardBottom),
+        start: projectPoint(heel),
+        end: projectPoint(boardBottom),
         labelOffset: { x: 12, y: 0 },
       },
     ],
@@ -89,14 +89,14 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
     { style: 'stringer', polylines: [board] },
     { style: 'waste', polylines: [-1, -2, -3, -4].map(getNotch) },
     { style: 'pencilLine', polylines: [1, 2, 3, 4].map(getNotch) },
-    { style: 'square', polylines: [square.map(project)] },
+    { style: 'square', polylines: [square.map(projectPoint)] },
     { style: 'floorLine', polylines: graduations },
     ...dimensionShapes,
     {
       style: 'markPoint',
       polylines: [bladeMark, tongueMark].map((mark) => [
-        project(mark),
-        addOffset(project(mark), 0.01, 0),
+        projectPoint(mark),
+        addOffset(projectPoint(mark), 0.01, 0),
       ]),
     },
   ];

@@ -7,13 +7,13 @@ import { getFootCutLengthMm, getPlumbCutBottomMm } from '../stair/stringerLayout
 import type { Stair } from '../stair/types';
 import type { Dimension } from './dimensions';
 import { measureLabel, type Shape } from './drawing';
-import type { ElevationSite } from './elevationSite';
+import type { SiteGeometry } from './elevationSite';
 import type { LabelRequest } from './labelLayout';
 import type { Projection } from './projection';
 
 export interface ElevationContext {
   stair: Stair;
-  site: ElevationSite;
+  site: SiteGeometry;
   projection: Projection;
   format: LengthFormat;
 }
@@ -42,8 +42,8 @@ export function listStringerLabels({
   format,
 }: ElevationContext): LabelRequest[] {
   if (!hasStringer(stair)) return [];
-  const heel = projection.project({ x: getFootCutLengthMm(stair), y: 0 });
-  const plumbCutBottom = projection.project({
+  const heel = projection.projectPoint({ x: getFootCutLengthMm(stair), y: 0 });
+  const plumbCutBottom = projection.projectPoint({
     x: stair.totalRunMm,
     y: getPlumbCutBottomMm(stair),
   });
@@ -67,19 +67,19 @@ export function listStringerLabels({
 }
 
 /** Draws the nosing line that headroom is measured from, and the limit of the available run. */
-export function drawGuides({ stair, site, projection: { project } }: ElevationContext): Shape {
+export function drawGuides({ stair, site, projection: { projectPoint } }: ElevationContext): Shape {
   const polylines: Point[][] = [];
   if (site.headroom) {
     const floorX = -getNosingOffsetMm(stair.input) - stair.input.goingMm;
     const topX = stair.totalRunMm - getTopNosingOffsetMm(stair.input);
     polylines.push([
-      project({ x: floorX, y: 0 }),
-      project({ x: topX, y: stair.input.totalRiseMm }),
+      projectPoint({ x: floorX, y: 0 }),
+      projectPoint({ x: topX, y: stair.input.totalRiseMm }),
     ]);
   }
   if (site.runLimitX !== null) {
-    const foot = project({ x: site.runLimitX, y: site.bounds.minY });
-    const top = project({ x: site.runLimitX, y: stair.input.totalRiseMm * 0.7 });
+    const foot = projectPoint({ x: site.runLimitX, y: site.bounds.minY });
+    const top = projectPoint({ x: site.runLimitX, y: stair.input.totalRiseMm * 0.7 });
     polylines.push([addOffset(foot, 0, 2 * DIMENSION_ROW_HEIGHT), top]);
   }
   return { style: 'guide', polylines };
@@ -94,8 +94,12 @@ function listOverallDimensions(context: ElevationContext): Dimension[] {
     text: formatLength(totalRiseMm, format),
     isFailing: isRuleFailing(stair, 'flightRise') || isRuleFailing(stair, 'flightRiserCount'),
     kind: 'line',
-    start: addOffset(projection.project({ x: stair.totalRunMm, y: 0 }), riseOffsetX, 0),
-    end: addOffset(projection.project({ x: stair.totalRunMm, y: totalRiseMm }), riseOffsetX, 0),
+    start: addOffset(projection.projectPoint({ x: stair.totalRunMm, y: 0 }), riseOffsetX, 0),
+    end: addOffset(
+      projection.projectPoint({ x: stair.totalRunMm, y: totalRiseMm }),
+      riseOffsetX,
+      0,
+    ),
   };
   if (!hasStringer(stair)) return [totalRise];
   const text = formatLength(stair.totalRunMm, format);
@@ -131,8 +135,8 @@ function listSiteDimensions(context: ElevationContext): Dimension[] {
       text: `Headroom ${formatLength(site.headroom.valueMm, format)}`,
       isFailing: isRuleFailing(stair, 'headroom'),
       kind: 'line',
-      start: projection.project(site.headroom.bottom),
-      end: projection.project(site.headroom.top),
+      start: projection.projectPoint(site.headroom.bottom),
+      end: projection.projectPoint(site.headroom.top),
     });
   }
   return dimensions;
@@ -141,7 +145,7 @@ function listSiteDimensions(context: ElevationContext): Dimension[] {
 function listStepDimensions({ stair, projection, format }: ElevationContext): Dimension[] {
   const { goingMm } = stair.input;
   const getNosingPoint = (stepNumber: number, heightInRisers: number) =>
-    projection.project({
+    projection.projectPoint({
       x: (stepNumber - 1) * goingMm - getNosingOffsetMm(stair.input),
       y: heightInRisers * stair.riserMm,
     });
@@ -179,8 +183,8 @@ function getLineToHeader(
 ): Pick<Dimension, 'kind' | 'start' | 'end'> {
   const y = row > 0 ? site.bounds.minY : stair.input.totalRiseMm;
   const offsetY = row > 0 ? row * DIMENSION_ROW_HEIGHT - 3 : -6;
-  const start = addOffset(projection.project({ x: startX, y }), 0, offsetY);
-  const end = addOffset(projection.project({ x: stair.totalRunMm, y }), 0, offsetY);
+  const start = addOffset(projection.projectPoint({ x: startX, y }), 0, offsetY);
+  const end = addOffset(projection.projectPoint({ x: stair.totalRunMm, y }), 0, offsetY);
   // A start beyond the frame is moved just outside it, to keep the label on the visible part.
   return { kind: 'line', start: { x: Math.max(start.x, -10), y: start.y }, end };
 }

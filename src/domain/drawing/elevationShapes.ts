@@ -9,20 +9,20 @@ import {
 } from '../stair/stringerLayout';
 import type { Stair } from '../stair/types';
 import type { Shape } from './drawing';
-import type { ElevationSite } from './elevationSite';
+import type { SiteGeometry } from './elevationSite';
 import type { Projection } from './projection';
 
 const LOWER_FLOOR_DEPTH = 5;
 
 export function drawFloors(
   stair: Stair,
-  site: ElevationSite,
-  { project }: Projection,
+  site: SiteGeometry,
+  { projectPoint }: Projection,
   frame: Size,
 ): Shape[] {
   const { totalRiseMm, lowerFlooringMm, upperFlooringMm } = stair.input;
-  const toFrameY = (y: number) => project({ x: 0, y }).y;
-  const toFrameX = (x: number) => project({ x, y: 0 }).x;
+  const toFrameY = (y: number) => projectPoint({ x: 0, y }).y;
+  const toFrameX = (x: number) => projectPoint({ x, y: 0 }).x;
   const headerX = toFrameX(stair.totalRunMm);
   const subfloorY = toFrameY(-lowerFlooringMm);
   const upperY = toFrameY(totalRiseMm);
@@ -60,7 +60,7 @@ export function drawFloors(
 }
 
 /** Draws the stringer, then the riser boards and treads that cover its cuts. */
-export function drawFlight(stair: Stair, { project }: Projection): Shape[] {
+export function drawFlight(stair: Stair, { projectPoint }: Projection): Shape[] {
   const { goingMm, lowerFlooringMm, treadThicknessMm } = stair.input;
   const boards: Point[][] = [];
 
@@ -74,11 +74,11 @@ export function drawFlight(stair: Stair, { project }: Projection): Shape[] {
     // The last step ends at the header: it is the landing nosing, or the flush top tread.
     const backX = stepNumber === stair.riserCount ? stair.totalRunMm : faceX + goingMm;
     boards.push(
-      getRectangleCorners(faceX, bottomY, cutX, seatY).map(project),
-      getRectangleCorners(nosingX, seatY, backX, topY).map(project),
+      getRectangleCorners(faceX, bottomY, cutX, seatY).map(projectPoint),
+      getRectangleCorners(nosingX, seatY, backX, topY).map(projectPoint),
     );
   }
-  const outline = getStringerOutline(stair).map(project);
+  const outline = getStringerOutline(stair).map(projectPoint);
   return [
     { style: 'stringer', polylines: outline.length > 0 ? [outline] : [] },
     { style: 'tread', polylines: boards },
@@ -86,7 +86,7 @@ export function drawFlight(stair: Stair, { project }: Projection): Shape[] {
 }
 
 /** Returns a convex polygon around the flight, for labels to stay clear of. */
-export function getFlightHull(stair: Stair, { project }: Projection): Point[] {
+export function getFlightHull(stair: Stair, { projectPoint }: Projection): Point[] {
   const { totalRiseMm } = stair.input;
   const firstNosingX = -getNosingOffsetMm(stair.input);
   return [
@@ -96,7 +96,7 @@ export function getFlightHull(stair: Stair, { project }: Projection): Point[] {
     { x: stair.totalRunMm, y: totalRiseMm },
     { x: stair.totalRunMm, y: getPlumbCutBottomMm(stair) },
     { x: getFootCutLengthMm(stair), y: 0 },
-  ].map(project);
+  ].map(projectPoint);
 }
 
 function getHorizontalLine(startX: number, endX: number, y: number): Point[] {

@@ -6,7 +6,7 @@ import { clampValue } from '../tolerance';
 import type { Bounds } from './projection';
 
 /** Where the surroundings of the stair lie, in stair coordinates. */
-export interface ElevationSite {
+export interface SiteGeometry {
   ceilingY: number;
   /** The typed opening, or else the minimum one. */
   opening: { lengthMm: number; edgeX: number } | null;
@@ -22,7 +22,7 @@ const MIN_BOUNDS_SIZE_MM = 300;
 const MAX_EXTRA_LENGTH_MM = 2500;
 const MAX_HEADROOM_DRAWN_MM = 2600;
 
-export function locateSite(stair: Stair): ElevationSite {
+export function getSiteGeometry(stair: Stair): SiteGeometry {
   const { totalRiseMm, upperFloorThicknessMm, openingLengthMm, availableRunMm } = stair.input;
   const firstNosingX = -getNosingOffsetMm(stair.input);
   const ceilingY = Math.max(0, totalRiseMm - (upperFloorThicknessMm ?? TYPICAL_FLOOR_THICKNESS_MM));
@@ -35,7 +35,7 @@ export function locateSite(stair: Stair): ElevationSite {
     Math.min(firstNosingX, opening?.edgeX ?? 0, runLimitX ?? 0),
   );
 
-  const headroom = locateHeadroom(stair, Math.max(opening?.edgeX ?? minX, minX));
+  const headroom = getHeadroomLine(stair, Math.max(opening?.edgeX ?? minX, minX));
 
   const bounds = {
     minX: Math.min(minX, stair.totalRunMm - MIN_BOUNDS_SIZE_MM),
@@ -47,7 +47,7 @@ export function locateSite(stair: Stair): ElevationSite {
 }
 
 /** Headroom from the opening stands under its edge. A typed one stands on the first nosing. */
-function locateHeadroom(stair: Stair, openingEdgeX: number): ElevationSite['headroom'] {
+function getHeadroomLine(stair: Stair, openingEdgeX: number): SiteGeometry['headroom'] {
   const valueMm = getCheckedHeadroomMm(stair);
   if (valueMm === null) return null;
   const isAtOpening = isHeadroomFromOpening(stair);

@@ -19,7 +19,7 @@ const SEARCH_DIRECTIONS = Array.from({ length: 16 }, (_, index) =>
 );
 
 /** How far a label moves to stay off the avoided areas before it covers them or is omitted. */
-const MAX_DETOUR = 54;
+const MAX_SEARCH_RADIUS = 54;
 
 /**
  * Positions labels inside `frame`, in the order added. Each takes the free position nearest to its
@@ -32,7 +32,7 @@ export function createLabelLayout(frame: Size, reservedAreas: Point[][] = []) {
   const avoidedAreas: Point[][] = [];
 
   function findClearCenter(request: LabelRequest): Point | null {
-    return findFreeCenter(frame, request, [...avoidedAreas, ...occupiedAreas], MAX_DETOUR);
+    return findFreeCenter(frame, request, [...avoidedAreas, ...occupiedAreas], MAX_SEARCH_RADIUS);
   }
 
   function insertLabel(request: LabelRequest, center: Point): Label {
@@ -93,7 +93,7 @@ function findFreeCenter(
   const start = clampPoint(request.preferredCenter, centerArea);
   const zones = obstacles
     .filter((obstacle) =>
-      isNear(getBounds(obstacle), start, bounds.maxX + maxRadius, bounds.maxY + maxRadius),
+      isWithinRange(getBounds(obstacle), start, bounds.maxX + maxRadius, bounds.maxY + maxRadius),
     )
     .map((obstacle) => getCollisionZone(outline, obstacle));
   if (!isInAnyZone(start, zones)) return start;
@@ -110,7 +110,7 @@ function findFreeCenter(
   return null;
 }
 
-function isNear(
+function isWithinRange(
   { minX, maxX, minY, maxY }: Bounds,
   { x, y }: Point,
   rangeX: number,

@@ -11,7 +11,7 @@ export interface Projection {
   /** Frame points per millimetre. */
   scale: number;
   /** Converts millimetres (y up) to frame coordinates (y down). */
-  project: (point: Point) => Point;
+  projectPoint: (point: Point) => Point;
 }
 
 /** Fits `bounds` into the middle of `area` at one scale for both axes. */
@@ -19,7 +19,10 @@ export function fitProjection({ minX, maxX, minY, maxY }: Bounds, area: Rectangl
   const scale = Math.min(area.width / (maxX - minX), area.height / (maxY - minY));
   const originX = area.x + area.width / 2 - ((minX + maxX) / 2) * scale;
   const originY = area.y + area.height / 2 + ((minY + maxY) / 2) * scale;
-  return { scale, project: ({ x, y }) => ({ x: originX + x * scale, y: originY - y * scale }) };
+  return {
+    scale,
+    projectPoint: ({ x, y }) => ({ x: originX + x * scale, y: originY - y * scale }),
+  };
 }
 
 export function getBounds(points: Point[]): Bounds {

@@ -21,41 +21,41 @@ export interface Fix {
 }
 
 /** A one-tap fix, a note on its side effect or on why there is no fix, or both. */
-export interface Remedy {
+export interface FixOffer {
   fix: Fix | null;
   note: string | null;
 }
 
 const GOING_RULES: CheckRule[] = ['going', 'twoRPlusT', 'pitch'];
 
-/** Returns the remedy for a failing `check` of `stair`, which is calculated from `project`. */
-export function findRemedy(
+/** Returns the offer for a failing `check` of `stair`, which is calculated from `project`. */
+export function findCheckFix(
   project: Project,
   stair: Stair,
   check: Check,
   format: LengthFormat,
-): Remedy {
+): FixOffer {
   switch (check.rule) {
     case 'riser':
     case 'flightRiserCount':
-      return findRiserRemedy(project, stair, check.rule, format);
+      return findRiserFix(project, stair, check.rule, format);
     case 'going':
     case 'twoRPlusT':
     case 'pitch':
-      return findGoingRemedy(project, stair, format);
+      return findGoingFix(project, stair, format);
     case 'nosing':
       return offerFix(project, stair, createLimitFix('nosingMm', project, check, format));
     case 'width':
       return offerFix(project, stair, createLimitFix('widthMm', project, check, format));
     case 'headroom':
-      return findHeadroomRemedy(stair, check, format);
+      return findHeadroomFix(stair, check, format);
     case 'flightRise':
       return { fix: null, note: 'Split the rise into two flights with a landing between them.' };
   }
 }
 
 /** Offers the largest going that fits the available run and fails no check that passes now. */
-export function findRunRemedy(stair: Stair, format: LengthFormat): Remedy | null {
+export function findRunFix(stair: Stair, format: LengthFormat): FixOffer | null {
   if (getRunShortfallMm(stair) === null) return null;
   const largestFittingMm =
     stair.input.goingMm + (stair.spareRunMm ?? 0) / Math.max(stair.treadCount, 1);
@@ -73,12 +73,12 @@ export function findRunRemedy(stair: Stair, format: LengthFormat): Remedy | null
   return { fix: null, note: `No going fits this run and still meets ${codeName}.` };
 }
 
-function findRiserRemedy(
+function findRiserFix(
   project: Project,
   stair: Stair,
   rule: CheckRule,
   format: LengthFormat,
-): Remedy {
+): FixOffer {
   const fixed = calculateProjectStair(recalculateRisers(project));
   if (!fixed || isRuleFailing(fixed, rule)) {
     const codeName = BUILDING_CODES[project.codeId].name;
@@ -88,7 +88,7 @@ function findRiserRemedy(
   return offerFix(project, stair, { label, edit: recalculateRisers });
 }
 
-function findGoingRemedy(project: Project, stair: Stair, format: LengthFormat): Remedy {
+function findGoingFix(project: Project, stair: Stair, format: LengthFormat): FixOffer {
   const getDistanceMm = (goingMm: number) => Math.abs(goingMm - stair.input.goingMm);
   const goingMm = listGridGoings(format)
     .sort((first, second) => getDistanceMm(first) - getDistanceMm(second))
@@ -102,13 +102,13 @@ function findGoingRemedy(project: Project, stair: Stair, format: LengthFormat): 
   return offerFix(project, stair, createFieldFix('goingMm', goingMm, format));
 }
 
-function findHeadroomRemedy(stair: Stair, check: Check, format: LengthFormat): Remedy {
+function findHeadroomFix(stair: Stair, check: Check, format: LengthFormat): FixOffer {
   const isOpeningTooShort =
     stair.openingHeadroomMm !== null && !isInRange(stair.openingHeadroomMm, check.min, check.max);
   return { fix: null, note: isOpeningTooShort ? describePassingOpening(stair, format) : null };
 }
 
-function offerFix(project: Project, stair: Stair, fix: Fix): Remedy {
+function offerFix(project: Project, stair: Stair, fix: Fix): FixOffer {
   const fixed = calculateProjectStair(fix.edit(project));
   const newFailures = fixed ? listNewFailures(stair, fixed) : [];
   const note = newFailures.length > 0 ? `This makes ${listRuleLabels(newFailures)} fail.` : null;

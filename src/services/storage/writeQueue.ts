@@ -8,7 +8,7 @@ export interface WriteQueue {
   /** Runs after the record writes of the next flush, if all of them succeed. */
   enqueueIndex(write: Write): void;
   /** Runs every pending write now. Never rejects: a failed write stays pending. */
-  flush(): Promise<void>;
+  flushWrites(): Promise<void>;
 }
 
 /** Debounces and serialises writes. `onFlushed` reports whether any write of a flush failed. */
@@ -18,7 +18,7 @@ export function createWriteQueue(onFlushed: (hasFailed: boolean) => void): Write
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let lastFlush = Promise.resolve();
 
-  function flush(): Promise<void> {
+  function flushWrites(): Promise<void> {
     clearTimeout(debounceTimer);
     lastFlush = lastFlush.then(async () => {
       const isSaved = (await runWrites(recordWrites)) && (await runWrites(indexWrites));
@@ -29,7 +29,7 @@ export function createWriteQueue(onFlushed: (hasFailed: boolean) => void): Write
 
   function restartDebounce() {
     clearTimeout(debounceTimer);
-    debounceTimer = setTimeout(flush, AUTOSAVE_DELAY_MS);
+    debounceTimer = setTimeout(flushWrites, AUTOSAVE_DELAY_MS);
   }
 
   return {
@@ -41,7 +41,7 @@ export function createWriteQueue(onFlushed: (hasFailed: boolean) => void): Write
       indexWrites.set('index', write);
       restartDebounce();
     },
-    flush,
+    flushWrites,
   };
 }
 

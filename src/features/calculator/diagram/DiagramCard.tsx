@@ -30,10 +30,10 @@ export function DiagramCard({ width, height, onShowChecks }: DiagramCardProps) {
   const isStale = !useIsResultCurrent() && stair !== null;
   const fontScale = useFontScale();
   const frame = { width: width - 2 * BORDER_WIDTH, height: height - 2 * BORDER_WIDTH };
-  const hasRoomForText = frame.height >= MIN_DIMENSIONED_HEIGHT;
+  const isTextVisible = frame.height >= MIN_DIMENSIONED_HEIGHT;
   const drawing = stair
     ? createElevationDrawing(stair, format, frame, measureStatusChip(stair, fontScale))
-    : createPlaceholderDrawing(frame, hasRoomForText ? PLACEHOLDER_MARGIN : 6);
+    : createPlaceholderDrawing(frame, isTextVisible ? PLACEHOLDER_MARGIN : 6);
 
   return (
     <Card style={[styles.card, { width, height }]}>
@@ -45,10 +45,10 @@ export function DiagramCard({ width, height, onShowChecks }: DiagramCardProps) {
           accessibilityLabel={stair ? describeElevation(stair, format) : 'No stair drawn yet'}
         />
       </View>
-      {hasRoomForText && stair && deferredStair && (
+      {isTextVisible && stair && deferredStair && (
         <StatusChip stair={deferredStair} onShowChecks={onShowChecks} />
       )}
-      {hasRoomForText && !stair && (
+      {isTextVisible && !stair && (
         <AppText variant="detail" color="mutedText" style={styles.caption}>
           Enter the total rise to draw your stair
         </AppText>

@@ -53,10 +53,10 @@ export function ZoomableDrawing({ drawing, accessibilityLabel }: ZoomableDrawing
               <View collapsable={false} style={frame}>
                 <Animated.View style={[styles.layer, liveStyle]}>
                   {isZoomed && <BackgroundLayer />}
-                  <View style={[styles.layer, styles.sharpLayer, inverseStyle]}>
+                  <View style={[styles.layer, styles.viewportLayer, inverseStyle]}>
                     <GridPaper {...frame} />
                     <View>
-                      <SharpLayer viewport={viewport} />
+                      <ViewportLayer viewport={viewport} />
                     </View>
                   </View>
                 </Animated.View>
@@ -77,7 +77,7 @@ export function ZoomableDrawing({ drawing, accessibilityLabel }: ZoomableDrawing
   );
 }
 
-function SharpLayer({ viewport }: { viewport: Viewport }) {
+function ViewportLayer({ viewport }: { viewport: Viewport }) {
   return (
     <DrawingView
       drawing={useRequiredContext(DrawingContext, 'DrawingContext')}
@@ -97,6 +97,6 @@ function BackgroundLayer() {
 
 const useStyles = createStyleHook((palette) => ({
   layer: { position: 'absolute', width: '100%', height: '100%', transformOrigin: 'top left' },
-  sharpLayer: { backgroundColor: palette.surface },
+  viewportLayer: { backgroundColor: palette.surface },
   reset: { position: 'absolute', right: 8, bottom: 8 },
 }));

@@ -3,14 +3,14 @@ import { RowGroup } from '@/components/ui/Card';
 import { NoticeList } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { BUILDING_CODES } from '@/domain/codes/buildingCodes';
-import { findRemedy } from '@/domain/fixes/fixes';
+import { findCheckFix } from '@/domain/fixes/fixes';
 import type { Project } from '@/domain/project/project';
 import { listReminderAdvisories } from '@/domain/report/advisories';
 import { describeCheck } from '@/domain/report/describeCheck';
 import type { Stair } from '@/domain/stair/types';
 import { useLengthFormat } from '@/store/storeHooks';
 import { CheckRowView } from './CheckRowView';
-import { RemedyView } from './RemedyView';
+import { FixOfferView } from './FixOfferView';
 
 export function ChecksPanel({ project, stair }: { project: Project; stair: Stair }) {
   const format = useLengthFormat();
@@ -22,7 +22,7 @@ export function ChecksPanel({ project, stair }: { project: Project; stair: Stair
             <View key={check.rule}>
               <CheckRowView {...describeCheck(stair, check, format)} />
               {check.status === 'fail' && (
-                <RemedyView {...findRemedy(project, stair, check, format)} />
+                <FixOfferView {...findCheckFix(project, stair, check, format)} />
               )}
             </View>
           ))}

@@ -1,10 +1,10 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Prose } from '@/components/ui/Prose';
-import { findRunRemedy } from '@/domain/fixes/fixes';
+import { findRunFix } from '@/domain/fixes/fixes';
 import { describeOpening, describeRunFit } from '@/domain/report/siteReport';
 import { useDisplayedStair, useLengthFormat } from '@/store/storeHooks';
-import { RemedyView } from '../results/RemedyView';
+import { FixOfferView } from '../results/FixOfferView';
 
 export function OpeningOutcome() {
   const stair = useDeferredValue(useDisplayedStair());
@@ -15,11 +15,11 @@ export function OpeningOutcome() {
 export function RunOutcome() {
   const stair = useDeferredValue(useDisplayedStair());
   const format = useLengthFormat();
-  const remedy = stair && findRunRemedy(stair, format);
+  const offer = stair && findRunFix(stair, format);
   return (
     <View>
       <Outcome text={stair && describeRunFit(stair, format)} />
-      {remedy && <RemedyView {...remedy} />}
+      {offer && <FixOfferView {...offer} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Animated } from 'react-native';
 
 /** Removes the differences between a browser and a phone that the app has no reason to know of. */
-export function imitatePhone(): void {
+export function patchBrowserBehavior(): void {
   // On a phone, pressing a button leaves the caret in the text input.
   document.addEventListener('mousedown', (event) => {
     if (!(event.target instanceof HTMLInputElement)) event.preventDefault();

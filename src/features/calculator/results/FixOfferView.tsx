@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Prose } from '@/components/ui/Prose';
-import type { Fix, Remedy } from '@/domain/fixes/fixes';
+import type { Fix, FixOffer } from '@/domain/fixes/fixes';
 import { useServices } from '@/services/ServicesContext';
 import { useEditor, useIsResultCurrent } from '@/store/storeHooks';
 
-export function RemedyView({ fix, note }: Remedy) {
+export function FixOfferView({ fix, note }: FixOffer) {
   const { haptics } = useServices();
   const applyEdit = useEditor((state) => state.applyEdit);
   const isCurrent = useIsResultCurrent();
@@ -17,7 +17,7 @@ export function RemedyView({ fix, note }: Remedy) {
   }
 
   return (
-    <View style={styles.remedy}>
+    <View style={styles.offer}>
       {fix && (
         <Button
           variant="tonal"
@@ -32,5 +32,5 @@ export function RemedyView({ fix, note }: Remedy) {
 }
 
 const styles = StyleSheet.create({
-  remedy: { gap: 6, paddingBottom: 12 },
+  offer: { gap: 6, paddingBottom: 12 },
 });
