@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 
-const PREVIEW_PORT = '8082';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const expoCli = require.resolve('expo/bin/cli');
 
 // Only the phone server gets the terminal, which it needs for the QR code and its key commands.
