@@ -1,30 +1,27 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { PdfService } from '../services';
-
-const EXPORT_DIRECTORY_NAME = 'exports';
+import { createExportDirectory } from './createExportDirectory';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 export const devicePdfService: PdfService = {
   async createFile({ html, fileName, paper }) {
-    const { uri } = await printToFileAsync({
+    const exportFile = new File(createExportDirectory('pdf'), fileName);
+    const { base64 } = await printToFileAsync({
       html,
+      // In Expo Go on Android, the output file lies outside the directories that the app may read.
+      base64: true,
       width: paper.widthPt,
       height: paper.heightPt,
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       // Android would otherwise apply the system text size, and move content to other pages.
       textZoom: 100,
     });
-
-    // expo-print gives its output a random name and never deletes it.
-    const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-    if (exportDirectory.exists) exportDirectory.delete();
-    exportDirectory.create();
-    const exportFile = new File(exportDirectory, fileName);
-    await new File(uri).move(exportFile);
+    if (!base64) throw new Error(`printToFileAsync returned no base64 data for ${fileName}.`);
+    exportFile.write(base64, { encoding: 'base64' });
     return exportFile.uri;
   },
 
