@@ -4,10 +4,13 @@ import { useEffect, useState } from 'react';
 import { AppState, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ToastHost } from '@/components/shared/ToastHost';
 import { FONT_ASSETS } from '@/lib/fontAssets';
 import { AppSizeContext, useMeasuredSize } from '@/lib/layoutHooks';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/lib/palettes';
 import { PaletteContext } from '@/lib/theme';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { RecoveryBoundary } from '@/navigation/RecoveryBoundary';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
@@ -22,6 +25,9 @@ export function App({ services }: { services: Services }) {
   const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const { size, onLayout } = useMeasuredSize(useWindowDimensions());
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);
+
+  const hasSaveFailed = useStore(stores.saveStatus, (status) => status.hasFailed);
+  useAnnouncement(hasSaveFailed ? 'Not saved' : null);
 
   useEffect(() => {
     services.display.setRotationAllowed(false);
@@ -52,6 +58,7 @@ export function App({ services }: { services: Services }) {
                 <RecoveryBoundary onError={stores.flushWrites}>
                   <RootNavigator />
                 </RecoveryBoundary>
+                <ToastHost />
               </AppSizeContext>
             </PaletteContext>
           </StoresContext>

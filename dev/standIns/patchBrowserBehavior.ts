@@ -7,6 +7,11 @@ export function patchBrowserBehavior(): void {
     if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
   });
 
+  // react-native-web's text input lacks this method of the native one.
+  Object.assign(HTMLInputElement.prototype, {
+    setSelection: HTMLInputElement.prototype.setSelectionRange,
+  });
+
   // After a touch, a browser sends a click to any overlay that the touch has just opened.
   let pressedNode: Node | null = null;
   document.addEventListener('pointerdown', (event) => (pressedNode = event.target as Node), true);

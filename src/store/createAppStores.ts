@@ -3,6 +3,7 @@ import type { Project } from '@/domain/project/project';
 import type { Services } from '@/services/services';
 import { createProjectRepository } from '@/services/storage/projectRepository';
 import { createWriteQueue } from '@/services/storage/writeQueue';
+import { createAutosave } from './autosave';
 import { createEditorStore, type EditorStore } from './editorStore';
 import { createProjectListStore } from './projectListStore';
 import { createSettingsStore } from './settingsStore';
@@ -33,8 +34,8 @@ export function createAppStores({
       await Promise.all([settings.getState().loadSettings(), projectList.getState().loadList()]);
     },
 
-    editProject(project: Project): EditorStore {
-      const editor = createEditorStore(project, repository);
+    editProject(project: Project, { isNew } = { isNew: false }): EditorStore {
+      const editor = createEditorStore(project, createAutosave(repository, project, isNew));
       openEditor.setState({ editor });
       return editor;
     },

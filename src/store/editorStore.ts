@@ -13,7 +13,6 @@ import type { LengthFieldId } from '@/domain/project/lengthFields';
 import type { Project } from '@/domain/project/project';
 import type { ProjectEdit } from '@/domain/project/projectEdits';
 import type { Stair } from '@/domain/stair/types';
-import type { ProjectRepository } from '@/services/storage/projectRepository';
 
 /** The typing pause after which incomplete text, such as `96 1/`, gets its error message. */
 export const FAILURE_DELAY_MS = 900;
@@ -31,16 +30,14 @@ export interface EditorSlice {
 export type EditorStore = ReturnType<typeof createEditorStore>;
 
 /** Holds one open project. A project without a total rise opens with that field active. */
-export function createEditorStore(project: Project, repository: ProjectRepository) {
+export function createEditorStore(project: Project, onChange: (session: EditSession) => void) {
   let failureTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<EditorSlice>((set, get) => {
     function setSession(session: EditSession) {
       const previous = get();
       if (session === previous.session) return;
-      if (session.project !== previous.session.project) {
-        repository.saveProject({ ...session.project, updatedAt: Date.now() });
-      }
+      onChange(session);
       const hasProjectChanged = session.displayedProject !== previous.session.displayedProject;
       set({
         session,

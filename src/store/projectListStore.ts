@@ -9,10 +9,15 @@ export interface ProjectListSlice extends ProjectListing {
   loadList(): Promise<void>;
   /** Edits in the calculator reach the list only here, so their cost is independent of its size. */
   refreshList(): void;
-  addProject(settings: Settings): Project;
+  /** Returns a project that is not stored until its first change. */
+  createBlankProject(settings: Settings): Project;
   readProject(id: string): Promise<Project | null>;
-  duplicateProject(id: string): Promise<void>;
-  renameProject(id: string, name: string): Promise<void>;
+  /** Corrects a row whose index entry is behind its record, as after a kill between the writes. */
+  verifyRow(id: string): void;
+  /** Resolves to false, and changes nothing, if the record cannot be read. */
+  duplicateProject(id: string): Promise<boolean>;
+  /** Resolves to false, and changes nothing, if the record cannot be read. */
+  renameProject(id: string, name: string): Promise<boolean>;
   deleteProject(id: string): void;
 }
 
@@ -21,6 +26,8 @@ export function createProjectListStore(
   writeQueue: WriteQueue,
   createId: () => string,
 ) {
+  const verifiedIds = new Set<string>();
+
   return createStore<ProjectListSlice>((set, get) => {
     const listNames = () => repository.getListing().summaries.map((summary) => summary.name);
 
@@ -40,17 +47,14 @@ export function createProjectListStore(
 
       refreshList: () => set(repository.getListing()),
 
-      addProject(settings) {
-        const project = createProject({
+      createBlankProject: (settings) =>
+        createProject({
           id: createId(),
           name: createDefaultName(listNames()),
           codeId: settings.defaultCode,
           units: settings.defaultUnits,
           createdAt: Date.now(),
-        });
-        saveImmediately(project);
-        return project;
-      },
+        }),
 
       async readProject(id) {
         const project = await repository.readProject(id);
@@ -58,18 +62,26 @@ export function createProjectListStore(
         return project;
       },
 
+      verifyRow(id) {
+        if (verifiedIds.has(id)) return;
+        verifiedIds.add(id);
+        get().readProject(id);
+      },
+
       async duplicateProject(id) {
         const project = await get().readProject(id);
-        if (!project) return;
-        const name = createCopyName(project.name, listNames());
+        if (!project) return false;
+        const name = createCopyName(project.name, new Set(listNames()));
         const now = Date.now();
         saveImmediately({ ...project, id: createId(), name, createdAt: now, updatedAt: now });
+        return true;
       },
 
       async renameProject(id, name) {
         const project = await get().readProject(id);
-        if (project && project.name !== name)
-          saveImmediately({ ...project, name, updatedAt: Date.now() });
+        if (!project) return false;
+        if (project.name !== name) saveImmediately({ ...project, name, updatedAt: Date.now() });
+        return true;
       },
 
       deleteProject(id) {

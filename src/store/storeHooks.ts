@@ -23,6 +23,10 @@ export function useProjectList<Value>(select: (state: ProjectListSlice) => Value
   return useStore(useAppStores().projectList, select);
 }
 
+export function useHasSaveFailed(): boolean {
+  return useStore(useAppStores().saveStatus, (status) => status.hasFailed);
+}
+
 export function useEditorStore(): EditorStore {
   const editor = useStore(useAppStores().openEditor, (state) => state.editor);
   if (!editor) throw new Error('No project is open: call editProject before navigating.');

@@ -80,7 +80,7 @@ describe('fixes', () => {
         for (const rule of getFailingRules(calculateProjectStair(project).checks)) {
           const { fix } = findRuleFix(project, rule, format);
           if (!fix) continue;
-          const fixed = decodeProject(JSON.stringify(fix.edit(project)));
+          const fixed = decodeProject(fix.edit(project)).value;
           expect(getCheck(calculateProjectStair(fixed), rule).status).toBe('pass');
         }
       }),

@@ -72,7 +72,7 @@ test('no riser step is offered when the count would be decreased again', () => {
 test('every project survives a round trip through its stored format', () => {
   fc.assert(
     fc.property(projectArbitrary, (project) => {
-      expect(decodeProject(JSON.stringify(project))).toEqual(project);
+      expect(decodeProject(JSON.parse(JSON.stringify(project))).value).toEqual(project);
     }),
   );
 });
@@ -85,5 +85,5 @@ test.each([
   { name: '' },
   { riserBaseline: null },
 ])('a record with %j is rejected', (overrides) => {
-  expect(decodeProject(JSON.stringify({ ...createTestProject(), ...overrides }))).toBeNull();
+  expect(decodeProject({ ...createTestProject(), ...overrides }).ok).toBe(false);
 });

@@ -28,6 +28,7 @@ export function createMemoryStore(entries = new Map()) {
 
   async function writeEntry(key, applyWrite) {
     const delayMs = store.getWriteDelayMs();
+    if (delayMs === Infinity) await new Promise(() => {});
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     if (store.isWriteFailing(key)) throw new Error(`Write of ${key} failed.`);
     store.writtenKeys.push(key);

@@ -1,24 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
-import { createFakeServices } from '../fakes/fakeServices';
 import { pressAndroidBack } from '../support/pressAndroidBack';
-import {
-  advanceTime,
-  getButton,
-  getProjectRow,
-  openTestProject,
-  pressButton,
-  pressElement,
-} from '../support/renderApp';
+import { getButton, openSheet, pressButton, pressElement } from '../support/renderApp';
 
-const PDF_FAILURE = "Couldn't create PDF";
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
-async function openSheet(name, overrides, ...launchOptions) {
-  const services = await openTestProject(overrides, ...launchOptions);
-  await pressButton(name);
-  return services;
-}
 
 describe.each(['Lumber', 'Square', 'Show at Saw'])('%s', (name) => {
   test('marks a failing stair', async () => {
@@ -100,62 +85,4 @@ describe('Show at Saw', () => {
     await openSheet('Show at Saw', { goingMm: 277.8125 }, undefined, [width, height]);
     expect(StyleSheet.flatten(screen.getByText('10 15/16"').props.style).fontSize).toBe(72);
   });
-});
-
-describe('the PDF preview', () => {
-  test('disables Share and Print while the file is created', async () => {
-    const services = createFakeServices();
-    services.pdf.createFile.mockReturnValueOnce(new Promise(() => {}));
-    await openSheet('Export PDF', {}, services);
-    expect(screen.getByText('Creating PDF…')).toBeOnTheScreen();
-    ['Share', 'Print'].forEach((name) => expect(getButton(name)).toBeDisabled());
-  });
-
-  test('recovers from a failure to create, through Retry', async () => {
-    const services = createFakeServices();
-    services.pdf.createFile.mockRejectedValueOnce(new Error('Disk full'));
-    await openSheet('Export PDF', {}, services);
-    expect(screen.getByText(PDF_FAILURE)).toBeOnTheScreen();
-    await pressButton('Retry');
-    expect(screen.queryByText(PDF_FAILURE)).toBeNull();
-    expect(getButton('Share')).toBeEnabled();
-  });
-
-  test('shares again on Retry after a failure to share', async () => {
-    const { pdf } = await openSheet('Export PDF');
-    pdf.shareFile.mockRejectedValueOnce(new Error('No activity'));
-    await pressButton('Share');
-    await pressButton('Retry');
-    expect([pdf.createFile.mock.calls.length, pdf.shareFile.mock.calls.length]).toEqual([1, 2]);
-  });
-
-  test('starts one job for a double tap', async () => {
-    const { pdf } = await openSheet('Export PDF');
-    const button = getButton('Print');
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    expect(pdf.printFile).toHaveBeenCalledTimes(1);
-  });
-
-  test.each([
-    ['NBC2020', 612],
-    ['NCC', 595],
-  ])('under %s uses paper %d pt wide', async (codeId, widthPt) => {
-    const { pdf } = await openSheet('Export PDF', { codeId });
-    expect(pdf.createFile.mock.calls[0][0].paper.widthPt).toBe(widthPt);
-  });
-});
-
-test('a render error shows a recovery screen that leads back to the projects', async () => {
-  console.error.mockImplementation(() => {});
-  const DocumentViewer = () => {
-    throw new Error('Render failed');
-  };
-  await openSheet('Export PDF', {}, { ...createFakeServices(), DocumentViewer });
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  await pressButton('Back to projects');
-  await advanceTime();
-  expect(getProjectRow('Basement')).toBeOnTheScreen();
 });

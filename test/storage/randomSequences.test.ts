@@ -47,15 +47,15 @@ async function runSteps(store, steps) {
   }
 
   for (const { action, index, riseMm, delayMs, fault } of steps) {
-    const { summaries, unreadableIds } = app.getList();
+    const { summaries } = app.getList();
     const id = summaries[index % summaries.length]?.id;
-    if (action === 'add') recordRequest(app.addProject().id, null);
+    if (action === 'add') recordRequest(app.addProject(), 2540);
     if (action === 'edit' && id) {
       const editor = await app.openEditor(id);
       editor?.enterText('totalRiseMm', `${riseMm} mm`);
-      if (editor) recordRequest(id, riseMm);
+      if (editor && editor.session.project.totalRiseMm !== riseMm) recordRequest(id, riseMm);
     }
-    if (action === 'delete' && id && !unreadableIds.includes(id)) {
+    if (action === 'delete' && id) {
       app.getList().deleteProject(id);
       recordRequest(id, DELETED);
     }

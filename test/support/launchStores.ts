@@ -16,7 +16,17 @@ export async function launchStores(keyValueStore) {
         .summaries.map((summary) => summary.name)
         .sort(),
     hasSaveFailed: () => stores.saveStatus.getState().hasFailed,
-    addProject: () => getList().addProject(INITIAL_SETTINGS),
+    listUnreadableIds: () => getList().unreadableProjects.map(({ id }) => id),
+    openNewEditor: () =>
+      stores
+        .editProject(getList().createBlankProject(INITIAL_SETTINGS), { isNew: true })
+        .getState(),
+    /** Creates a project with a rise of 100 in, and returns its ID. */
+    addProject() {
+      const editor = this.openNewEditor();
+      editor.enterText('totalRiseMm', '100');
+      return editor.session.project.id;
+    },
     async openEditor(projectId) {
       const project = await getList().readProject(projectId);
       return project && stores.editProject(project).getState();

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 import { App } from '@/App';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createMemoryStore } from '../fakes/memoryStore';
@@ -107,4 +107,19 @@ export function getCheckRow(label) {
 /** Matches an element whose text contains `text`. */
 export function expectText(element, text) {
   expect(element).toHaveTextContent(text, { exact: false });
+}
+
+export async function chooseFromMenu(projectName, action) {
+  fireEvent(getProjectRow(projectName), 'longPress');
+  await pressButton(action);
+}
+
+export function listAnnouncements() {
+  return AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+}
+
+export async function openSheet(name, overrides, ...launchOptions) {
+  const services = await openTestProject(overrides, ...launchOptions);
+  await pressButton(name);
+  return services;
 }

@@ -1,5 +1,5 @@
 import { format } from 'node:util';
-import { View } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -24,10 +24,13 @@ jest.mock('react-native-reanimated', () => ({
 // The preset's views never call back, so no popover could open.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 844);
 
+TextInput.prototype.setSelection = jest.fn();
+
 let consoleMessages;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  AccessibilityInfo.announceForAccessibility.mockClear();
   consoleMessages = [];
   for (const method of ['warn', 'error']) {
     jest

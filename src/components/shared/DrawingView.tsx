@@ -34,10 +34,11 @@ export function DrawingView({ drawing, viewport = INITIAL_VIEWPORT }: DrawingVie
         fontSize={LABEL_FONT_SIZE}
         textAnchor="middle"
       >
+        {/* iOS keeps a dash pattern after the prop is removed, so the key holds the style. */}
         {shapes.map(
           (shape, index) =>
             shape.polylines.length > 0 && (
-              <Path key={index} {...getPathAttributes(shape, palette, zoom)} />
+              <Path key={`${index}-${shape.style}`} {...getPathAttributes(shape, palette, zoom)} />
             ),
         )}
         {labels.map((label, index) => (

@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Rectangle, Size } from '@/domain/geometry';
 import { HELP_TEXTS, type HelpKey } from '@/domain/help/help';
-import { toSpokenText } from '@/domain/length/measurementText';
 import { clampValue } from '@/domain/tolerance';
 import { createStyleHook, RADII, SPACING } from '@/lib/theme';
 import { useAndroidBack } from '@/lib/useAndroidBack';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Prose } from '../ui/Prose';
 
@@ -31,7 +30,7 @@ export function HelpPopover({
   const insets = useSafeAreaInsets();
   const { title, text } = HELP_TEXTS[helpKey];
   useAndroidBack(true, onClose);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(toSpokenText(text)), [text]);
+  useAnnouncement(text);
 
   const width = Math.min(MAX_WIDTH, host.width - 2 * SPACING.margin);
   const anchorX = anchor.x + anchor.width / 2;

@@ -1,26 +1,38 @@
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useAppStores } from '@/store/storeHooks';
+import { View } from 'react-native';
+import { createStyleHook, RADII } from '@/lib/theme';
+import { useAppStores, useHasSaveFailed } from '@/store/storeHooks';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Icon } from '../ui/Icon';
 import { screenStyles } from '../ui/Screen';
 
+/** One line high, so that a small phone still has room for the active field and the keypad. */
 export function SaveFailureBanner() {
-  const { saveStatus, flushWrites } = useAppStores();
-  const hasFailed = useStore(saveStatus, (status) => status.hasFailed);
-  if (!hasFailed) return null;
+  const styles = useStyles();
+  const { flushWrites } = useAppStores();
+  if (!useHasSaveFailed()) return null;
   return (
-    <View style={[screenStyles.column, styles.banner]}>
-      <Notice
-        kind="failure"
-        title="Not saved"
-        text="Storage may be full. Keep the app open and free some space."
-        action={<Button variant="plain" label="Retry" onPress={flushWrites} />}
-      />
+    <View style={screenStyles.column}>
+      <View role="alert" style={styles.banner}>
+        <Icon name="close-circle" color="fail" />
+        <View style={screenStyles.fill}>
+          <AppText variant="detailBold">Not saved</AppText>
+          <AppText variant="toolLabel">Keep the app open, free some space.</AppText>
+        </View>
+        <Button variant="plain" label="Retry" onPress={flushWrites} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { paddingTop: 4, paddingBottom: 8 },
-});
+const useStyles = createStyleHook((palette) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginBottom: 4,
+    paddingLeft: 12,
+    borderRadius: RADII.field,
+    backgroundColor: palette.failFill,
+  },
+}));

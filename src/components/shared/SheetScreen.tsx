@@ -5,6 +5,7 @@ import { AppText } from '../ui/AppText';
 import { RoundButton } from '../ui/RoundButton';
 import { Screen, screenStyles } from '../ui/Screen';
 import { HelpHost } from './HelpHost';
+import { ToastHost } from './ToastHost';
 
 /** A modal screen with its own title and close button, which Android's modals lack. */
 export function SheetScreen({ title, children }: { title: string; children: ReactNode }) {
@@ -24,6 +25,7 @@ export function SheetScreen({ title, children }: { title: string; children: Reac
           />
         </View>
         {children}
+        <ToastHost />
       </Screen>
     </HelpHost>
   );

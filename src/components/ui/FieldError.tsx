@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { toSpokenText } from '@/domain/length/measurementText';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { Icon } from './Icon';
 import { Prose } from './Prose';
 
 export function FieldError({ message }: { message: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(toSpokenText(message)), [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={17} color="fail" />

@@ -1,5 +1,5 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFontScale } from '@/lib/layoutHooks';
 import { FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '@/lib/theme';
 import { useServices } from '@/services/ServicesContext';
@@ -16,6 +16,12 @@ interface SegmentedPickerProps<Value> {
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
 }
+
+// The iOS control finds a font by its PostScript name. For an expo-font alias it drops the colour too.
+const SEGMENT_FONTS =
+  Platform.OS === 'ios'
+    ? { normal: 'DMSans-Medium', selected: 'DMSans-Bold' }
+    : { normal: FONTS.sansMedium, selected: FONTS.sansBold };
 
 export function SegmentedPicker<Value>({
   accessibilityLabel,
@@ -48,9 +54,9 @@ export function SegmentedPicker<Value>({
         onChange={(event) => selectIndex(event.nativeEvent.selectedSegmentIndex)}
         backgroundColor={palette.recessed}
         tintColor={palette.capsule}
-        fontStyle={{ fontFamily: FONTS.sansMedium, fontSize: 14, color: palette.mutedText }}
+        fontStyle={{ fontFamily: SEGMENT_FONTS.normal, fontSize: 14, color: palette.mutedText }}
         activeFontStyle={{
-          fontFamily: FONTS.sansBold,
+          fontFamily: SEGMENT_FONTS.selected,
           fontWeight: 'normal',
           fontSize: 14,
           color: palette.onCapsule,

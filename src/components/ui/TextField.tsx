@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyleHook, FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '@/lib/theme';
 import { FieldError } from './FieldError';
@@ -11,13 +12,23 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ error, style, ...props }: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const inputRef = useRef<TextInput>(null);
+
+  // iOS reads `selectTextOnFocus` only in the focus command, which `autoFocus` does not send.
+  const handleFocus: TextInputProps['onFocus'] = (event) => {
+    if (props.selectTextOnFocus) inputRef.current?.setSelection(0, props.value?.length ?? 0);
+    props.onFocus?.(event);
+  };
+
   return (
     <View>
       <TextInput
+        ref={inputRef}
         placeholderTextColor={palette.mutedText}
         cursorColor={palette.accent}
         returnKeyType="done"
         {...props}
+        onFocus={handleFocus}
         style={[styles.input, !!error && styles.invalid, style]}
       />
       {error ? <FieldError message={error} /> : null}

@@ -1,4 +1,5 @@
 import { CODE_IDS } from '../codes/buildingCodes';
+import { isObject } from '../json';
 import { FRACTION_DENOMINATORS, UNITS } from '../length/units';
 import { LENGTH_FIELD_IDS, LENGTH_FIELDS, type LengthFieldId } from '../project/lengthFields';
 import { isCodeDefaultField, type Project } from '../project/project';
@@ -9,19 +10,24 @@ import { STRINGER_SPACINGS_MM } from '../stair/siteConditions';
 import { TOP_MOUNTS } from '../stair/types';
 import { isInRange } from '../tolerance';
 
-// Each decoder returns null for text that is missing, malformed or of another schema version.
+export type DecodeFailure = 'damaged' | 'newerFormat';
+
+export type DecodeResult<Value> = { ok: true; value: Value } | { ok: false; reason: DecodeFailure };
 
 /** The latest time that `Date` can represent. */
 const MAX_TIMESTAMP = 8.64e15;
 
-export function decodeProject(json: string | null): Project | null {
-  const value = parseJson(json);
-  return isProject(value) ? value : null;
+export function decodeProject(value: unknown): DecodeResult<Project> {
+  return isProject(value) ? { ok: true, value } : createFailure(value);
 }
 
-export function decodeSettings(json: string | null): Settings | null {
-  const value = parseJson(json);
-  return isSettings(value) ? value : null;
+export function decodeSettings(value: unknown): DecodeResult<Settings> {
+  return isSettings(value) ? { ok: true, value } : createFailure(value);
+}
+
+function createFailure(value: unknown): DecodeResult<never> {
+  const isNewer = isObject(value) && Number(value.schemaVersion) > 1;
+  return { ok: false, reason: isNewer ? 'newerFormat' : 'damaged' };
 }
 
 /** Entries are arrays, not objects, because Android reads at most about 2 MB for one value. */
@@ -33,11 +39,11 @@ export function encodeIndex(summaries: ProjectSummary[]): string {
   );
 }
 
-export function decodeIndex(json: string | null): ProjectSummary[] | null {
-  const entries = parseJson(json);
-  if (!Array.isArray(entries)) return null;
-  const summaries = entries.map(decodeIndexEntry);
-  return summaries.every((summary) => summary !== null) ? summaries : null;
+export function decodeIndex(entries: unknown): DecodeResult<ProjectSummary[]> {
+  const summaries = Array.isArray(entries) ? entries.map(decodeIndexEntry) : [null];
+  return summaries.every((summary) => summary !== null)
+    ? { ok: true, value: summaries }
+    : { ok: false, reason: 'damaged' };
 }
 
 function decodeIndexEntry(entry: unknown): ProjectSummary | null {
@@ -100,16 +106,4 @@ function isTimestamp(value: unknown): value is number {
 
 function isOneOf<Option>(options: readonly Option[], value: unknown): value is Option {
   return options.includes(value as Option);
-}
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
-
-function parseJson(json: string | null): unknown {
-  try {
-    return json === null ? null : JSON.parse(json);
-  } catch {
-    return null;
-  }
 }

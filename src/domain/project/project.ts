@@ -1,4 +1,5 @@
 import { BUILDING_CODES, type CodeId } from '../codes/buildingCodes';
+import { isDeepEqual } from '../json';
 import type { Units } from '../length/units';
 import { DEFAULT_SITE_CONDITIONS } from '../stair/siteConditions';
 import type { StairInput } from '../stair/types';
@@ -61,4 +62,9 @@ export function getDefaultBaseline(codeId: CodeId): RiserBaseline {
 
 export function isCodeDefaultField(fieldId: unknown): fieldId is CodeDefaultFieldId {
   return CODE_DEFAULT_FIELD_IDS.some((candidate) => candidate === fieldId);
+}
+
+/** Compares everything but the timestamps. */
+export function hasSameContent(first: Project, second: Project): boolean {
+  return isDeepEqual(first, { ...second, createdAt: first.createdAt, updatedAt: first.updatedAt });
 }

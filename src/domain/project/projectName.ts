@@ -32,27 +32,12 @@ export function createDefaultName(existingNames: string[]): string {
 }
 
 /** Returns the first unused of `name copy`, `name copy 2` and so on, within the length limit. */
-export function createCopyName(name: string, existingNames: string[]): string {
+export function createCopyName(name: string, existingNames: Set<string>): string {
   const baseCharacters = Array.from(name.replace(COPY_SUFFIX_PATTERN, ''));
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
     const base = baseCharacters.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
     const candidate = base.trimEnd() + suffix;
-    if (!existingNames.includes(candidate)) return candidate;
+    if (!existingNames.has(candidate)) return candidate;
   }
-}
-
-/** Matches every word of `query`, ignoring letter case, accents and the style of quote marks. */
-export function isNameMatch(name: string, query: string): boolean {
-  const foldedName = foldText(name);
-  return foldText(query)
-    .split(/\s+/)
-    .every((word) => foldedName.includes(word));
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'"‘’“”]/g, '')
-    .toLowerCase();
 }

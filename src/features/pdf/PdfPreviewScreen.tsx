@@ -9,7 +9,6 @@ import { createPdfDocument } from '@/domain/pdf/createPdfDocument';
 import { RADII, usePalette } from '@/lib/theme';
 import { useServices } from '@/services/ServicesContext';
 import { useCurrentStair, useEditor, useLengthFormat } from '@/store/storeHooks';
-import { PdfFailureToast } from './PdfFailureToast';
 import { usePdfExport } from './usePdfExport';
 
 export function PdfPreviewScreen() {
@@ -64,7 +63,6 @@ export function PdfPreviewScreen() {
           style={styles.button}
         />
       </BottomBar>
-      <PdfFailureToast />
     </SheetScreen>
   );
 }

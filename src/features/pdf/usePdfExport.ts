@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { hideToast, showToast } from '@/components/shared/ToastHost';
 import type { PdfDocument } from '@/domain/pdf/createPdfDocument';
+import { withTimeout } from '@/lib/withTimeout';
 import { useServices } from '@/services/ServicesContext';
-import { hideFailureToast, showFailureToast } from './PdfFailureToast';
+
+const CREATION_TIMEOUT_MS = 30_000;
 
 /** Creates the file when the screen opens, and runs one create, share or print job at a time. */
 export function usePdfExport(document: PdfDocument) {
@@ -9,24 +12,33 @@ export function usePdfExport(document: PdfDocument) {
   const [uri, setUri] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const isJobRunning = useRef(false);
+  const isMounted = useRef(false);
 
   async function runJob(job: () => Promise<void>) {
     if (isJobRunning.current) return;
     isJobRunning.current = true;
-    hideFailureToast();
+    hideToast();
     setHasFailed(false);
     try {
       await job();
     } catch {
+      // The toast is global: a closed preview would show its failure over the next one.
+      if (!isMounted.current) return;
       setHasFailed(true);
-      showFailureToast(() => runJob(job));
+      showToast({ icon: 'alert-circle', text: "Couldn't create PDF", onRetry: () => runJob(job) });
     }
     isJobRunning.current = false;
   }
 
-  const createFile = useEffectEvent(() => runJob(() => pdf.createFile(document).then(setUri)));
+  const createFile = useEffectEvent(() =>
+    runJob(() => withTimeout(pdf.createFile(document), CREATION_TIMEOUT_MS).then(setUri)),
+  );
   useEffect(() => {
+    isMounted.current = true;
     createFile();
+    return () => {
+      isMounted.current = false;
+    };
   }, []);
 
   return {

@@ -14,18 +14,16 @@ import { StairThumbnail } from './StairThumbnail';
 
 interface ProjectCardProps extends Omit<TouchableProps, 'accessibilityLabel'> {
   summary: ProjectSummary;
-  isUnreadable: boolean;
+  today: Date;
 }
 
-export function ProjectCard({ summary, isUnreadable, ...props }: ProjectCardProps) {
+export function ProjectCard({ summary, today, ...props }: ProjectCardProps) {
   const cardStyles = useCardStyles();
   const isTextLarge = useIsTextLarge();
   const { name, codeId, units, riserCount, updatedAt } = summary;
-  const details = isUnreadable
-    ? "Couldn't be opened"
-    : `${BUILDING_CODES[codeId].name} · ${UNITS_NAMES[units]}`;
+  const details = `${BUILDING_CODES[codeId].name} · ${UNITS_NAMES[units]}`;
   const risers = riserCount === null ? 'No rise yet' : formatCount(riserCount, 'riser');
-  const date = formatModifiedDate(new Date(updatedAt), new Date());
+  const date = formatModifiedDate(new Date(updatedAt), today);
 
   return (
     <Touchable
@@ -36,7 +34,7 @@ export function ProjectCard({ summary, isUnreadable, ...props }: ProjectCardProp
       {!isTextLarge && <StairThumbnail riserCount={riserCount} />}
       <View style={styles.description}>
         <AppText variant="rowTitle">{name}</AppText>
-        <AppText variant="detail" color={isUnreadable ? 'fail' : 'mutedText'}>
+        <AppText variant="detail" color="mutedText">
           {details}
         </AppText>
       </View>

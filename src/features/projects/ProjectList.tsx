@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,29 +8,46 @@ import { MessageView } from '@/components/ui/MessageView';
 import { screenStyles } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { formatCount } from '@/domain/length/formatLength';
-import { isNameMatch } from '@/domain/project/projectName';
 import type { ProjectSummary } from '@/domain/project/projectSummary';
 import { createStyleHook } from '@/lib/theme';
+import type { UnreadableProject } from '@/services/storage/projectRepository';
 import { useProjectList } from '@/store/storeHooks';
-import { ProjectRow } from './ProjectRow';
+import { ProjectRow, type SwipeableRef } from './ProjectRow';
+import { UnreadableProjectRow } from './UnreadableProjectRow';
+import { useProjectSearch } from './useProjectSearch';
+import { useToday } from './useToday';
 
-type RowHandlers = Pick<ComponentProps<typeof ProjectRow>, 'onOpen' | 'onShowMenu' | 'onAction'>;
+interface ProjectListProps extends Pick<
+  ComponentProps<typeof ProjectRow>,
+  'onOpen' | 'onShowMenu' | 'onAction'
+> {
+  onDeleteUnreadable: (project: UnreadableProject) => void;
+}
 
-const MIN_COUNT_FOR_SEARCH = 10;
+type ListItem = ProjectSummary | UnreadableProject;
+
 /** About one row. A swipeable row is costly to mount, and each one off screen delays the launch. */
 const DRAW_DISTANCE = 90;
 
-export function ProjectList({ onOpen, onShowMenu, onAction }: RowHandlers) {
+export function ProjectList({
+  onOpen,
+  onShowMenu,
+  onAction,
+  onDeleteUnreadable,
+}: ProjectListProps) {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<ProjectSummary>>(null);
-  const summaries = useProjectList((list) => list.summaries);
-  const unreadableIds = useProjectList((list) => list.unreadableIds);
-  const [query, setQuery] = useState('');
-  const hasSearch = summaries.length >= MIN_COUNT_FOR_SEARCH;
-  const matches =
-    hasSearch && query !== ''
-      ? summaries.filter(({ name }) => isNameMatch(name, query))
-      : summaries;
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const swipedRow = useRef<SwipeableRef | null>(null);
+  const today = useToday();
+  const { hasSearch, query, setQuery, matches } = useProjectSearch();
+  const unreadableProjects = useProjectList((list) => list.unreadableProjects);
+  const unreadableIds = new Set(unreadableProjects.map(({ id }) => id));
+  const items = [...unreadableProjects, ...matches.filter(({ id }) => !unreadableIds.has(id))];
+
+  function closeOtherRow(swipeableRef: SwipeableRef) {
+    if (swipedRow.current !== swipeableRef) swipedRow.current?.current?.close();
+    swipedRow.current = swipeableRef;
+  }
 
   // A new, duplicated or edited project moves to the top, where the user should see it.
   const newestId = matches[0]?.id;
@@ -53,35 +70,41 @@ export function ProjectList({ onOpen, onShowMenu, onAction }: RowHandlers) {
           />
         )}
         <AppText variant="caption" color="mutedText" style={styles.count}>
-          {formatCount(matches.length, 'stair')}
+          {formatCount(items.length, 'stair')}
         </AppText>
       </View>
-      {matches.length === 0 ? (
+      {items.length === 0 ? (
         <MessageView
           illustration={<Icon name="search-outline" size={44} color="mutedText" />}
           title="No matching stairs"
-          text="Check the spelling, or try part of the name."
+          text="Check the spelling, or try part of the name or the code."
           action={<Button variant="plain" label="Clear search" onPress={() => setQuery('')} />}
         />
       ) : (
         <FlashList
           ref={listRef}
-          data={matches}
+          data={items}
+          getItemType={(item) => ('reason' in item ? 'unreadable' : 'project')}
           drawDistance={DRAW_DISTANCE}
-          keyExtractor={(summary) => summary.id}
+          keyExtractor={(item) => item.id}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.listContent}
-          renderItem={({ item }) => (
-            <ProjectRow
-              summary={item}
-              isUnreadable={unreadableIds.includes(item.id)}
-              onOpen={onOpen}
-              onShowMenu={onShowMenu}
-              onAction={onAction}
-            />
-          )}
+          renderItem={({ item }) =>
+            'reason' in item ? (
+              <UnreadableProjectRow project={item} onDelete={onDeleteUnreadable} />
+            ) : (
+              <ProjectRow
+                summary={item}
+                today={today}
+                onSwipeStart={closeOtherRow}
+                onOpen={onOpen}
+                onShowMenu={onShowMenu}
+                onAction={onAction}
+              />
+            )
+          }
         />
       )}
     </>

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef, type RefObject } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -7,12 +8,17 @@ import { screenStyles } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ProjectSummary } from '@/domain/project/projectSummary';
 import { createStyleHook, RADII, SPACING } from '@/lib/theme';
+import { useProjectList } from '@/store/storeHooks';
 import { PROJECT_ACTIONS, type ProjectActionName } from './projectActions';
 import { ProjectCard } from './ProjectCard';
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface ProjectRowProps {
   summary: ProjectSummary;
-  isUnreadable: boolean;
+  today: Date;
+  /** Called when a swipe starts, so that the list can close the row that was open. */
+  onSwipeStart: (swipeableRef: SwipeableRef) => void;
   onOpen: (summary: ProjectSummary) => void;
   onShowMenu: (summary: ProjectSummary) => void;
   onAction: (name: ProjectActionName, summary: ProjectSummary) => void;
@@ -22,18 +28,26 @@ const ACCESSIBILITY_ACTIONS = PROJECT_ACTIONS.map(({ name, label }) => ({ name, 
 
 export function ProjectRow({
   summary,
-  isUnreadable,
+  today,
+  onSwipeStart,
   onOpen,
   onShowMenu,
   onAction,
 }: ProjectRowProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  const isSwiped = swipedId === summary.id;
+  const verifyRow = useProjectList((list) => list.verifyRow);
 
-  // FlashList reuses a row for another project, which must not inherit the swipe.
+  // FlashList reuses a row for another project, and `reset` fires no close event.
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [summary.id]);
   useEffect(() => swipeableRef.current?.reset(), [summary.id]);
+
+  useEffect(() => verifyRow(summary.id), [summary.id, verifyRow]);
+
+  function startSwipe() {
+    setIsSwiped(true);
+    onSwipeStart(swipeableRef);
+  }
 
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const action = PROJECT_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
@@ -60,19 +74,18 @@ export function ProjectRow({
     <View style={[screenStyles.column, styles.row]}>
       <Swipeable
         ref={swipeableRef}
-        enabled={!isUnreadable}
         overshootRight={false}
         containerStyle={styles.swipeable}
         renderRightActions={renderDeleteAction}
-        onSwipeableOpenStartDrag={() => setSwipedId(summary.id)}
-        onSwipeableClose={() => setSwipedId(null)}
+        onSwipeableOpenStartDrag={startSwipe}
+        onSwipeableClose={() => setIsSwiped(false)}
       >
         <ProjectCard
           summary={summary}
-          isUnreadable={isUnreadable}
+          today={today}
           onPress={isSwiped ? undefined : () => onOpen(summary)}
-          onLongPress={isSwiped || isUnreadable ? undefined : () => onShowMenu(summary)}
-          accessibilityActions={isUnreadable ? [] : ACCESSIBILITY_ACTIONS}
+          onLongPress={isSwiped ? undefined : () => onShowMenu(summary)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={runAccessibilityAction}
         />
       </Swipeable>

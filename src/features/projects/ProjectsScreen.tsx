@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '@/components/shared/DrawingView';
 import { SaveFailureBanner } from '@/components/shared/SaveFailureBanner';
+import { SettingsFailureNotice } from '@/components/shared/SettingsFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { MessageView } from '@/components/ui/MessageView';
 import { Screen } from '@/components/ui/Screen';
@@ -20,10 +21,21 @@ import { useProjectCommands } from './useProjectCommands';
 const EMPTY_LIST_DRAWING = createPlaceholderDrawing({ width: 232, height: 132 }, 6);
 
 export function ProjectsScreen() {
-  const isEmpty = useProjectList((list) => list.summaries.length === 0);
+  const isEmpty = useProjectList(
+    (list) => list.summaries.length === 0 && list.unreadableProjects.length === 0,
+  );
+  const hasLoadFailed = useProjectList((list) => list.hasLoadFailed);
   useFocusEffect(useProjectList((list) => list.refreshList));
-  const { dialog, showMenu, closeDialog, createProject, openProject, runAction, renameProject } =
-    useProjectCommands();
+  const {
+    dialog,
+    showMenu,
+    closeDialog,
+    createProject,
+    openProject,
+    runAction,
+    renameProject,
+    confirmDeletion,
+  } = useProjectCommands();
   const buttonMargin = (useAppSize().width - useContentWidth()) / 2;
   const newProjectButton = (
     <Button variant="capsule" icon="add" label="New project" onPress={createProject} />
@@ -34,16 +46,22 @@ export function ProjectsScreen() {
       <ScreenTitle>Projects</ScreenTitle>
       <SaveFailureBanner />
       <ReadFailureNotice />
+      <SettingsFailureNotice />
       {isEmpty ? (
         <MessageView
           illustration={<DrawingView drawing={EMPTY_LIST_DRAWING} />}
-          title="No stairs yet"
+          title={hasLoadFailed ? 'No stairs to show' : 'No stairs yet'}
           text="Measure floor to floor. Stairmark works out every cut and checks it against your code."
           action={newProjectButton}
         />
       ) : (
         <>
-          <ProjectList onOpen={openProject} onShowMenu={showMenu} onAction={runAction} />
+          <ProjectList
+            onOpen={openProject}
+            onShowMenu={showMenu}
+            onAction={runAction}
+            onDeleteUnreadable={confirmDeletion}
+          />
           <View style={[styles.floatingButton, { right: buttonMargin }]}>{newProjectButton}</View>
         </>
       )}
@@ -58,6 +76,7 @@ export function ProjectsScreen() {
           ) : (
             <RenameForm
               projectName={dialog.summary.name}
+              saveError={dialog.error}
               onSave={(name) => renameProject(dialog.summary, name)}
               onCancel={closeDialog}
             />

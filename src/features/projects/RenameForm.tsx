@@ -8,11 +8,12 @@ import { createStyleHook } from '@/lib/theme';
 
 interface RenameFormProps {
   projectName: string;
+  saveError?: string;
   onSave: (name: string) => void;
   onCancel: () => void;
 }
 
-export function RenameForm({ projectName, onSave, onCancel }: RenameFormProps) {
+export function RenameForm({ projectName, saveError, onSave, onCancel }: RenameFormProps) {
   const styles = useStyles();
   const [text, setText] = useState(projectName);
   const parsed = parseProjectName(text);
@@ -28,7 +29,7 @@ export function RenameForm({ projectName, onSave, onCancel }: RenameFormProps) {
         autoFocus
         selectTextOnFocus
         value={text}
-        error={parsed.ok ? null : parsed.message}
+        error={parsed.ok ? saveError : parsed.message}
         onChangeText={setText}
         onSubmitEditing={saveName}
         style={styles.input}

@@ -19,7 +19,9 @@ export function StairThumbnail({ riserCount }: { riserCount: number | null }) {
   return (
     <View style={styles.tile}>
       <Svg aria-hidden width={TILE_SIZE} height={TILE_SIZE}>
+        {/* iOS keeps a dash pattern after the prop is removed, so each style has its own key. */}
         <Path
+          key={riserCount === null ? 'dashed' : 'solid'}
           d={`M${margin} ${margin + STAIR_SIZE}${steps}V${margin + STAIR_SIZE}Z`}
           fill={riserCount === null ? 'none' : palette.timber}
           stroke={palette.timberEdge}

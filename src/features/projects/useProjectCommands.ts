@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { showToast } from '@/components/shared/ToastHost';
 import type { Project } from '@/domain/project/project';
 import type { ProjectSummary } from '@/domain/project/projectSummary';
 import { useServices } from '@/services/ServicesContext';
@@ -9,6 +10,7 @@ import type { ProjectActionName } from './projectActions';
 interface OpenDialog {
   kind: 'menu' | 'rename';
   summary: ProjectSummary;
+  error?: string;
 }
 
 /** What the user can do from the project list, and the dialog that is open for it. */
@@ -18,23 +20,28 @@ export function useProjectCommands() {
   const { projectList, settings, editProject } = useAppStores();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
-  function showCalculator(project: Project) {
-    editProject(project);
+  // A press that arrives after the list has lost focus is ignored, so that one editor opens.
+  function showCalculator(project: Project, isNew: boolean) {
+    if (!navigation.isFocused()) return;
+    editProject(project, { isNew });
     navigation.navigate('Calculator');
   }
 
-  // The second tap of a double tap arrives after the list has lost focus, and is ignored.
   function createProject() {
-    if (!navigation.isFocused()) return;
-    showCalculator(projectList.getState().addProject(settings.getState().settings));
+    showCalculator(projectList.getState().createBlankProject(settings.getState().settings), true);
   }
 
   async function openProject({ id }: ProjectSummary) {
     const project = await projectList.getState().readProject(id);
-    if (project && navigation.isFocused()) showCalculator(project);
+    if (project) showCalculator(project, false);
   }
 
-  async function confirmDeletion({ id, name }: ProjectSummary) {
+  async function duplicateProject({ id, name }: ProjectSummary) {
+    if (await projectList.getState().duplicateProject(id)) return;
+    showToast({ icon: 'alert-circle', text: `Couldn't read “${name}” to duplicate it` });
+  }
+
+  async function confirmDeletion({ id, name }: Pick<ProjectSummary, 'id' | 'name'>) {
     if (!(await dialogs.confirmDeletion(`Delete “${name}”?`, "This can't be undone."))) return;
     haptics.signalDeletion();
     projectList.getState().deleteProject(id);
@@ -42,13 +49,14 @@ export function useProjectCommands() {
 
   function runAction(name: ProjectActionName, summary: ProjectSummary) {
     setDialog(name === 'rename' ? { kind: 'rename', summary } : null);
-    if (name === 'duplicate') projectList.getState().duplicateProject(summary.id);
+    if (name === 'duplicate') duplicateProject(summary);
     if (name === 'delete') confirmDeletion(summary);
   }
 
-  function renameProject({ id }: ProjectSummary, name: string) {
-    setDialog(null);
-    projectList.getState().renameProject(id, name);
+  async function renameProject(summary: ProjectSummary, name: string) {
+    const isRenamed = await projectList.getState().renameProject(summary.id, name);
+    const error = "This project couldn't be read, so it keeps its name. Try again.";
+    setDialog(isRenamed ? null : { kind: 'rename', summary, error });
   }
 
   return {
@@ -59,5 +67,6 @@ export function useProjectCommands() {
     openProject,
     runAction,
     renameProject,
+    confirmDeletion,
   };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DrawingView } from '@/components/shared/DrawingView';
 import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -19,7 +19,16 @@ import { SawAlerts } from './SawAlerts';
 import { SawFigures } from './SawFigures';
 import { getSawLayout, SAW_GAP, SAW_MARGIN } from './sawLayout';
 
+/** A full-screen modal on iOS detaches the root view, whose provider keeps its portrait insets. */
 export function SawScreen() {
+  return (
+    <SafeAreaProvider>
+      <SawContent />
+    </SafeAreaProvider>
+  );
+}
+
+function SawContent() {
   const navigation = useNavigation();
   const { display } = useServices();
   const stair = useCurrentStair();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CODE_OPTIONS } from '@/components/shared/codeOptions';
 import { SaveFailureBanner } from '@/components/shared/SaveFailureBanner';
+import { SettingsFailureNotice } from '@/components/shared/SettingsFailureNotice';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -33,6 +34,7 @@ export function SettingsScreen() {
     <Screen>
       <ScreenTitle>Settings</ScreenTitle>
       <SaveFailureBanner />
+      <SettingsFailureNotice />
       <ScrollColumn>
         <Section title="New projects">
           <RowGroup>

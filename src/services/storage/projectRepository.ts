@@ -1,89 +1,137 @@
-import { decodeProject, encodeIndex } from '@/domain/formats/storedFormats';
+import { decodeIndex, decodeProject, encodeIndex } from '@/domain/formats/storedFormats';
+import { isDeepEqual } from '@/domain/json';
 import type { Project } from '@/domain/project/project';
 import { summarizeProject, type ProjectSummary } from '@/domain/project/projectSummary';
 import type { KeyValueStore } from '../services';
-import { loadProjectIndex } from './loadProjectIndex';
-import { getProjectKey, INDEX_KEY } from './storageKeys';
+import { readRecord, readRecords, type ReadFailure, type ReadResult } from './readRecords';
+import { getProjectKey, INDEX_KEY, listProjectIds } from './storageKeys';
 import type { WriteQueue } from './writeQueue';
+
+export interface UnreadableProject {
+  id: string;
+  /** From the index, or a generic name if the index lacks the project. */
+  name: string;
+  reason: ReadFailure;
+}
 
 export interface ProjectListing {
   /** Newest first. */
   summaries: ProjectSummary[];
-  /** Records that failed to read. They are never overwritten or deleted. */
-  unreadableIds: string[];
+  /** Records that are never overwritten. Only a confirmed deletion removes one. */
+  unreadableProjects: UnreadableProject[];
+  /** True when neither the index nor the keys could be read, so the project count is unknown. */
   hasLoadFailed: boolean;
+  /** The project saved last since launch. */
+  lastSaved: ProjectSummary | null;
 }
 
 export type ProjectRepository = ReturnType<typeof createProjectRepository>;
 
+const MISSING: ReadResult<Project> = { ok: false, reason: 'missing' };
+
+/** The records are the data. The index is a cache, which every read of a record corrects. */
 export function createProjectRepository(store: KeyValueStore, writeQueue: WriteQueue) {
   const summaries = new Map<string, ProjectSummary>();
   /** Projects saved, or deleted (null), since launch. Storage can lag behind these. */
   const changedProjects = new Map<string, Project | null>();
-  const unreadableIds = new Set<string>();
+  const readFailures = new Map<string, ReadFailure>();
   let hasLoadFailed = false;
+  let lastSaved: ProjectSummary | null = null;
+  let cachedListing: ProjectListing | null = null;
 
   function enqueueIndexWrite() {
-    writeQueue.enqueueIndex(() => store.set(INDEX_KEY, encodeIndex([...summaries.values()])));
+    cachedListing = null;
+    writeQueue.enqueueWrite(INDEX_KEY, () =>
+      store.set(INDEX_KEY, encodeIndex([...summaries.values()])),
+    );
   }
 
-  /** Safe to repeat: it keeps the changes made since launch. */
+  /** Reads only the records that the index lacks or that failed before. Safe to repeat. */
   async function loadIndex(): Promise<void> {
-    const loaded = await loadProjectIndex(store);
-    for (const summary of loaded.summaries) {
-      if (!changedProjects.has(summary.id)) summaries.set(summary.id, summary);
+    const [index, storedIds] = await Promise.all([
+      readRecord(store, INDEX_KEY, decodeIndex),
+      store.getAllKeys().then(listProjectIds, () => null),
+    ]);
+    hasLoadFailed = storedIds === null && !index.ok;
+    const storedIdSet = storedIds && new Set(storedIds);
+    for (const summary of index.ok ? index.value : []) {
+      if (summaries.has(summary.id) || changedProjects.has(summary.id)) continue;
+      if (storedIdSet?.has(summary.id) === false) enqueueIndexWrite();
+      else summaries.set(summary.id, summary);
     }
-    unreadableIds.clear();
-    loaded.unreadableIds.forEach((id) => unreadableIds.add(id));
-    hasLoadFailed = loaded.hasFailed;
-    if (loaded.isRepaired) enqueueIndexWrite();
+    const unindexedIds = (storedIds ?? []).filter((id) => !summaries.has(id));
+    await readProjects([...new Set([...unindexedIds, ...readFailures.keys()])]);
+    cachedListing = null;
   }
 
-  /** Resolves to null if the record is unreadable or deleted. Refreshes a stale index entry. */
+  /** Includes the changes that are not yet written. */
+  async function readProjects(ids: string[]): Promise<Map<string, ReadResult<Project>>> {
+    const keys = ids.filter((id) => !changedProjects.has(id)).map(getProjectKey);
+    const records = await readRecords(store, keys, decodeProject);
+    return new Map(ids.map((id) => [id, reconcileRecord(id, records.get(getProjectKey(id)))]));
+  }
+
+  function reconcileRecord(id: string, record = MISSING): ReadResult<Project> {
+    const changed = changedProjects.get(id);
+    if (changed !== undefined) return changed ? { ok: true, value: changed } : MISSING;
+    const result: ReadResult<Project> =
+      record.ok && record.value.id !== id ? { ok: false, reason: 'damaged' } : record;
+
+    if (result.ok) updateEntry(id, summarizeProject(result.value));
+    else if (result.reason === 'missing') updateEntry(id, null);
+    else {
+      readFailures.set(id, result.reason);
+      cachedListing = null;
+    }
+    return result;
+  }
+
+  function updateEntry(id: string, summary: ProjectSummary | null) {
+    if (readFailures.delete(id)) cachedListing = null;
+    if (isDeepEqual(summaries.get(id) ?? null, summary)) return;
+    if (summary) summaries.set(id, summary);
+    else summaries.delete(id);
+    enqueueIndexWrite();
+  }
+
+  /** Resolves to null if the record is unreadable or deleted. */
   async function readProject(id: string): Promise<Project | null> {
-    const stored = await store.get(getProjectKey(id)).then(decodeProject, () => null);
-    if (changedProjects.has(id)) return changedProjects.get(id) ?? null;
-    if (stored?.id !== id) {
-      unreadableIds.add(id);
-      return null;
-    }
-    unreadableIds.delete(id);
-    const summary = summarizeProject(stored);
-    const indexed = summaries.get(id);
-    if (!indexed || encodeIndex([indexed]) !== encodeIndex([summary])) {
-      summaries.set(id, summary);
-      enqueueIndexWrite();
-    }
-    return stored;
+    const result = (await readProjects([id])).get(id);
+    return result?.ok ? result.value : null;
   }
 
   function saveProject(project: Project): void {
     const key = getProjectKey(project.id);
     changedProjects.set(project.id, project);
-    summaries.set(project.id, summarizeProject(project));
-    writeQueue.enqueueRecord(key, () => store.set(key, JSON.stringify(project)));
-    enqueueIndexWrite();
+    writeQueue.enqueueWrite(key, () => store.set(key, JSON.stringify(project)));
+    lastSaved = summarizeProject(project);
+    updateEntry(project.id, lastSaved);
   }
 
-  /** The removal takes the place of any pending write of the project. */
+  /** The removal replaces any pending write of the project. */
   function deleteProject(id: string): void {
-    if (unreadableIds.has(id)) return;
     const key = getProjectKey(id);
     changedProjects.set(id, null);
-    summaries.delete(id);
-    writeQueue.enqueueRecord(key, () => store.remove(key));
-    enqueueIndexWrite();
+    writeQueue.enqueueWrite(key, () => store.remove(key));
+    updateEntry(id, null);
   }
 
+  /** Returns the same object until something in it changes. */
   function getListing(): ProjectListing {
-    return {
+    cachedListing ??= {
       summaries: [...summaries.values()].sort(
         (first, second) => second.updatedAt - first.updatedAt,
       ),
-      unreadableIds: [...unreadableIds],
+      unreadableProjects: [...readFailures].map(([id, reason]) => ({
+        id,
+        name: summaries.get(id)?.name ?? 'Unnamed project',
+        reason,
+      })),
       hasLoadFailed,
+      lastSaved,
     };
+    return cachedListing;
   }
 
-  return { loadIndex, readProject, saveProject, deleteProject, getListing };
+  return { loadIndex, readProject, readProjects, saveProject, deleteProject, getListing };
 }

@@ -1,61 +1,77 @@
+import { withTimeout } from '@/lib/withTimeout';
+import { INDEX_KEY } from './storageKeys';
+
 const AUTOSAVE_DELAY_MS = 500;
+const WRITE_TIMEOUT_MS = 5000;
 
 type Write = () => Promise<void>;
 
 export interface WriteQueue {
   /** Replaces any pending write for `key`, and restarts the debounce. */
-  enqueueRecord(key: string, write: Write): void;
-  /** Runs after the record writes of the next flush, if all of them succeed. */
-  enqueueIndex(write: Write): void;
-  /** Runs every pending write now. Never rejects: a failed write stays pending. */
+  enqueueWrite(key: string, write: Write): void;
+  /** Runs every pending write now. Never rejects: a failed or stalled write stays pending. */
   flushWrites(): Promise<void>;
 }
 
-/** Debounces and serialises writes. `onFlushed` reports whether any write of a flush failed. */
-export function createWriteQueue(onFlushed: (hasFailed: boolean) => void): WriteQueue {
-  const recordWrites = new Map<string, Write>();
-  const indexWrites = new Map<'index', Write>();
+/** Debounces and serialises writes. The index is written last, if every other write succeeded. */
+export function createWriteQueue(reportStatus: (hasFailed: boolean) => void): WriteQueue {
+  const latestWrites = new Map<string, Write>();
+  const pendingKeys = new Set<string>();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let lastFlush = Promise.resolve();
 
-  function flushWrites(): Promise<void> {
-    clearTimeout(debounceTimer);
-    lastFlush = lastFlush.then(async () => {
-      const isSaved = (await runWrites(recordWrites)) && (await runWrites(indexWrites));
-      onFlushed(!isSaved);
-    });
-    return lastFlush;
-  }
-
-  function restartDebounce() {
+  function markPending(key: string) {
+    pendingKeys.add(key);
     clearTimeout(debounceTimer);
     debounceTimer = setTimeout(flushWrites, AUTOSAVE_DELAY_MS);
   }
 
-  return {
-    enqueueRecord(key, write) {
-      recordWrites.set(key, write);
-      restartDebounce();
-    },
-    enqueueIndex(write) {
-      indexWrites.set('index', write);
-      restartDebounce();
-    },
-    flushWrites,
-  };
-}
+  function enqueueWrite(key: string, write: Write) {
+    latestWrites.set(key, write);
+    markPending(key);
+  }
 
-/** Continues after a failure, so that a deletion can still free space on a full device. */
-async function runWrites<Key>(writes: Map<Key, Write>): Promise<boolean> {
-  let isSaved = true;
-  for (const [key, write] of writes) {
+  async function runWrite(key: string): Promise<boolean> {
+    const write = latestWrites.get(key);
+    if (!write) return true;
+    pendingKeys.delete(key);
+    const attempt = write();
     try {
-      await write();
-      // A newer write for the same key may have arrived while this one ran.
-      if (writes.get(key) === write) writes.delete(key);
+      await withTimeout(attempt, WRITE_TIMEOUT_MS);
+      return true;
     } catch {
-      isSaved = false;
+      pendingKeys.add(key);
+      reportStatus(true);
+      // A stalled write can still complete, after a later write for the same key.
+      attempt.then(
+        () => (latestWrites.get(key) === write ? confirmLateWrite(key) : markPending(key)),
+        () => {},
+      );
+      return false;
     }
   }
-  return isSaved;
+
+  function confirmLateWrite(key: string) {
+    pendingKeys.delete(key);
+    flushWrites();
+  }
+
+  /** Continues after a failure, so that a deletion can still free space on a full device. */
+  async function runPendingWrites() {
+    let isSaved = true;
+    for (const key of [...pendingKeys]) {
+      if (key !== INDEX_KEY && !(await runWrite(key))) isSaved = false;
+    }
+    const isOnlyIndexPending = pendingKeys.size === 1 && pendingKeys.has(INDEX_KEY);
+    if (isOnlyIndexPending) isSaved = await runWrite(INDEX_KEY);
+    reportStatus(!isSaved);
+  }
+
+  function flushWrites(): Promise<void> {
+    clearTimeout(debounceTimer);
+    lastFlush = lastFlush.then(runPendingWrites);
+    return lastFlush;
+  }
+
+  return { enqueueWrite, flushWrites };
 }
