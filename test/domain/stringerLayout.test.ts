@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { listMarkRows } from '@/domain/report/markingGuide';
-import { BOARD_WIDTH_MM } from '@/domain/stair/materials';
+import { BOARD_WIDTH_MM } from '@/domain/stair/stock';
 import {
   getFootCutLengthMm,
   getPlumbCutBottomMm,

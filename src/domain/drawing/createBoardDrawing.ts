@@ -1,7 +1,7 @@
 import { addOffset, getRectangleCorners } from '../geometry';
 import type { LengthFormat } from '../length/units';
 import { selectStockBoard } from '../report/lumberList';
-import { BOARD_WIDTH_MM } from '../stair/materials';
+import { BOARD_WIDTH_MM } from '../stair/stock';
 import { getStringerOutline, listTapeMarks, toBoardPoint } from '../stair/stringerLayout';
 import type { Stair } from '../stair/types';
 import { measureLabel, type Drawing, type Label } from './drawing';

@@ -2,7 +2,7 @@ import { addOffset, type Point, type Size } from '../geometry';
 import type { HelpKey } from '../help/help';
 import { formatLength } from '../length/formatLength';
 import type { LengthFormat } from '../length/units';
-import { BOARD_WIDTH_MM } from '../stair/materials';
+import { BOARD_WIDTH_MM } from '../stair/stock';
 import {
   getFootCutLengthMm,
   getPlumbCutBottomMm,

@@ -1,7 +1,7 @@
 import { addOffset, getRectangleCorners, rotatePoint, type Point, type Size } from '../geometry';
 import { formatLength } from '../length/formatLength';
 import { MM_PER_INCH, type LengthFormat } from '../length/units';
-import { BOARD_WIDTH_MM } from '../stair/materials';
+import { BOARD_WIDTH_MM } from '../stair/stock';
 import type { Stair } from '../stair/types';
 import { drawDimensions } from './dimensions';
 import type { Drawing, Shape } from './drawing';

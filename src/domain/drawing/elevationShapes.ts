@@ -1,6 +1,6 @@
 import { getRectangleCorners, type Point, type Size } from '../geometry';
-import { BOARD_THICKNESS_MM, RISER_BOARD_THICKNESS_MM } from '../stair/materials';
 import { getNosingOffsetMm, getTopNosingOffsetMm } from '../stair/siteConditions';
+import { BOARD_THICKNESS_MM, RISER_BOARD_THICKNESS_MM } from '../stair/stock';
 import {
   getFootCutLengthMm,
   getPlumbCutBottomMm,

@@ -1,12 +1,12 @@
 import type { HelpKey } from '../help/help';
 import { formatLength } from '../length/formatLength';
 import { MM_PER_FOOT, type LengthFormat } from '../length/units';
+import { hasStringer } from '../stair/stairQueries';
 import {
   BOARD_THICKNESS_MM,
   findMetricStockLengthMm,
   RISER_BOARD_THICKNESS_MM,
-} from '../stair/materials';
-import { hasStringer } from '../stair/stairQueries';
+} from '../stair/stock';
 import type { Stair } from '../stair/types';
 
 export const EXCEEDS_STOCK = 'Exceeds standard stock';

@@ -2,13 +2,13 @@ import { BUILDING_CODES, type BuildingCode } from '../codes/buildingCodes';
 import { runChecks } from '../codes/checks';
 import { isAbove, roundToInteger } from '../tolerance';
 import { countRisers } from './countRisers';
-import { BOARD_WIDTH_MM, findStockLengthFt } from './materials';
 import {
   calculateMinOpeningLengthMm,
   calculateOpeningHeadroomMm,
   calculateSpareRunMm,
   DEFAULT_SITE_CONDITIONS,
 } from './siteConditions';
+import { BOARD_WIDTH_MM, findStockLengthFt } from './stock';
 import type { Reminder, Stair, StairInput } from './types';
 
 export function calculateStair(partialInput: StairInput): Stair {

@@ -1,6 +1,6 @@
 import { BUILDING_CODES } from '../codes/buildingCodes';
 import { isBelow } from '../tolerance';
-import { RISER_BOARD_THICKNESS_MM } from './materials';
+import { RISER_BOARD_THICKNESS_MM } from './stock';
 import type { SiteConditions, StairInput } from './types';
 
 export const STRINGER_SPACINGS_MM = [406.4, 304.8, 228.6] as const;

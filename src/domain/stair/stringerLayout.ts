@@ -1,6 +1,6 @@
 import { clipPolygon, rotatePoint, type Point } from '../geometry';
 import { clampValue } from '../tolerance';
-import { BOARD_WIDTH_MM } from './materials';
+import { BOARD_WIDTH_MM } from './stock';
 import type { Stair } from './types';
 
 /*

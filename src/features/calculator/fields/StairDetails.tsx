@@ -7,7 +7,7 @@ import { Prose } from '@/components/ui/Prose';
 import { Section } from '@/components/ui/Section';
 import { formatLength } from '@/domain/length/formatLength';
 import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
-import { BOARD_THICKNESS_MM, BOARD_WIDTH_MM } from '@/domain/stair/materials';
+import { BOARD_THICKNESS_MM, BOARD_WIDTH_MM } from '@/domain/stair/stock';
 import { FIGURE_SIZES } from '@/lib/theme';
 import { useLengthFormat } from '@/store/storeHooks';
 import { NameFieldRow } from './NameFieldRow';
