@@ -13,13 +13,14 @@ const BASE_INPUT = {
 
 /** For each rule, the input that gives its check the value `value`. */
 const CREATE_INPUT = {
-  riser: (value) => ({ totalRiseMm: value * 2, targetRiserMm: value, riserCount: 2 }),
+  riser: (value) => ({ totalRiseMm: value * 2, riserCount: 2 }),
   going: (value) => ({ goingMm: value }),
   twoRPlusT: (value) => ({ goingMm: value - 340 }),
   headroom: (value) => ({ headroomMm: value }),
   pitch: (value) => ({ goingMm: 170 / Math.tan((value * Math.PI) / 180) }),
   nosing: (value) => ({ nosingMm: value }),
   width: (value) => ({ widthMm: value }),
+  riserGap: (value) => ({ riserStyle: 'open', treadThicknessMm: 170 - value }),
   flightRise: (value) => ({ totalRiseMm: value }),
   flightRiserCount: (value) => ({ totalRiseMm: value * 160, targetRiserMm: 160 }),
 };
@@ -65,6 +66,10 @@ const LIMITS = [
   ['NCC', 'headroom', 2000, 1999.99],
   ['NCC', 'flightRiserCount', 2, 1],
   ['NCC', 'flightRiserCount', 18, 19],
+  ['IRC2021', 'riserGap', 101.59, 101.6],
+  ['IBC2021', 'riserGap', 101.59, 101.6],
+  ['UKPartK', 'riserGap', 99.99, 100],
+  ['NCC', 'riserGap', 124.99, 125],
 ];
 
 const calculateUnderCode = (codeId, overrides) =>
@@ -109,4 +114,36 @@ test.each([
     calculateUnderCode(codeId, { totalRiseMm }).reminders.includes('guard'),
   );
   expect(hasReminder).toEqual([false, true]);
+});
+
+test.each([
+  [16, 'pass'],
+  [15.99, 'fail'],
+])('under Part K, open risers with a nosing of %d mm %s', (nosingMm, status) => {
+  const stair = calculateUnderCode('UKPartK', { riserStyle: 'open', nosingMm });
+  expect(getCheck(stair, 'nosing').status).toBe(status);
+});
+
+test.each([
+  ['IRC2021', 914.4, 914.4],
+  ['IBC2021', 700, 1219.2],
+  ['NBC2020', 700, 860],
+  ['UKPartK', 700, 1500],
+  ['NCC', 750, 750],
+])('the %s landing is %d mm deep at a width of 700, and %d at 1500', (codeId, ...expectedMm) => {
+  const depthsMm = [700, 1500].map(
+    (widthMm) => calculateUnderCode(codeId, { widthMm }).landingDepthMm,
+  );
+  expect(depthsMm).toEqual(expectedMm);
+});
+
+test.each([
+  ['IRC2021', 247],
+  ['IBC2021', 247],
+  ['NBC2020', 235],
+  ['UKPartK', 210],
+  ['NCC', 210],
+])('for notches 120 mm deep, the narrowest %s board is %d mm', (codeId, expectedMm) => {
+  const stair = calculateUnderCode(codeId, { totalRiseMm: 1500, riserCount: 10, goingMm: 200 });
+  expect(stair.minBoardWidthMm).toBe(expectedMm);
 });

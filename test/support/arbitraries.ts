@@ -5,7 +5,7 @@ import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { createProject } from '@/domain/project/project';
 import { setFieldValue } from '@/domain/project/projectEdits';
-import { STRINGER_SPACINGS_MM } from '@/domain/stair/siteConditions';
+import { STRINGER_SPACINGS_MM } from '@/domain/stair/materials';
 import { TOP_MOUNTS } from '@/domain/stair/types';
 
 export const codeIdArbitrary = fc.constantFrom(...CODE_IDS);

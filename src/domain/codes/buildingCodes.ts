@@ -12,14 +12,18 @@ export type CheckRule =
   | 'nosing'
   | 'width'
   | 'flightRise'
-  | 'flightRiserCount';
+  | 'flightRiserCount'
+  | 'topNosing'
+  | 'riserGap';
 
 /** Inclusive limits in millimetres; degrees for `pitch`, a count for `flightRiserCount`. */
-interface CodeLimit {
+export interface CodeLimit {
   min: number | null;
   max: number | null;
+  /** The clause number, or the source of a local limit. */
   clause: string;
   note?: string;
+  isLocal?: boolean;
 }
 
 /** Every text and note is a `fillLengths` template. */
@@ -31,19 +35,29 @@ export interface BuildingCode {
   paperSize: string;
   limits: Partial<Record<CheckRule, CodeLimit>> & {
     riser: CodeLimit & { max: number };
+    going: CodeLimit & { min: number };
     headroom: CodeLimit & { min: number };
   };
   nosingOptionalFromGoingMm: number | null;
-  handrail: { fromRiserCount: number; clause: string; text: string };
+  /** Null where the code sets no limit on open risers. The gap must be under `gap.max`. */
+  openRisers: { gap: CodeLimit & { max: number }; aboveRiseMm: number; nosing?: CodeLimit } | null;
+  handrail: {
+    fromRiserCount: number;
+    minHeightMm: number;
+    maxHeightMm: number | null;
+    clause: string;
+    text: string;
+  };
   guard: { aboveRiseMm: number; clause: string; clauseFromRiseMm: number; text: string };
-  landingText: string;
+  /** The depth is the stair width, limited to this range. */
+  landing: { minDepthMm: number; maxDepthMm: number | null; clause: string };
   throatMinMm: number;
-  defaults: { targetRiserMm: number; goingMm: number; nosingMm: number };
+  minBoardWidthMm: number;
+  defaults: { targetRiserMm: number; goingMm: number; nosingMm: number; marginMm: number };
 }
 
 export const BUILDING_CODES: Record<CodeId, BuildingCode> = codeTable;
 
-export function describeCodeScope(codeId: CodeId): string {
-  const { fullName, scope } = BUILDING_CODES[codeId];
+export function describeCodeScope({ fullName, scope }: BuildingCode): string {
   return `${fullName}, for ${scope}`;
 }

@@ -1,41 +1,45 @@
 import { isBelow, isInRange } from '../tolerance';
-import type { BuildingCode, CheckRule } from './buildingCodes';
+import type { CheckRule, CodeLimit } from './buildingCodes';
 
 export type CheckStatus = 'pass' | 'fail' | 'na';
 
 export interface Check {
   rule: CheckRule;
+  /** Null when the stair has no such value. */
   value: number | null;
   min: number | null;
   max: number | null;
   status: CheckStatus;
+  /** Where `min` and `max` come from. Null when no limit applies. */
+  source: CodeLimit | null;
 }
 
-/** The measured value of each rule. Null means that the stair has no such value. */
-type CheckedValues = Record<CheckRule, number | null>;
+export function runCheck(
+  rule: CheckRule,
+  value: number | null,
+  limit: CodeLimit | null = null,
+): Check {
+  if (!limit) return { rule, value, min: null, max: null, status: 'na', source: null };
+  const { min, max } = limit;
+  if (value === null) return { rule, value, min, max, status: 'na', source: limit };
+  const status = isWithinLimits(rule, value, min, max) ? 'pass' : 'fail';
+  return { rule, value, min, max, status, source: limit };
+}
 
-const ALWAYS_LISTED_RULES: CheckRule[] = ['riser', 'going', 'twoRPlusT', 'headroom'];
-const OPTIONAL_RULES: CheckRule[] = ['pitch', 'nosing', 'width', 'flightRise', 'flightRiserCount'];
+/** Limits are inclusive, except that a riser gap must stop a sphere of the limit's size. */
+export function isWithinLimits(
+  rule: CheckRule,
+  value: number,
+  min: number | null,
+  max: number | null,
+): boolean {
+  return rule === 'riserGap' && max !== null ? isBelow(value, max) : isInRange(value, min, max);
+}
 
-export function runChecks(code: BuildingCode, values: CheckedValues): Check[] {
-  const rules = [...ALWAYS_LISTED_RULES, ...OPTIONAL_RULES.filter((rule) => code.limits[rule])];
-  return rules.map((rule) => {
-    const limit = code.limits[rule];
-    const value = values[rule];
-    if (!limit) return { rule, value, min: null, max: null, status: 'na' };
-
-    const min = rule === 'nosing' && isNosingOptional(code, values.going) ? null : limit.min;
-    if (value === null) return { rule, value, min, max: limit.max, status: 'na' };
-    const status = isInRange(value, min, limit.max) ? 'pass' : 'fail';
-    return { rule, value, min, max: limit.max, status };
-  });
+export function isBelowMinimum({ value, min }: Check): boolean {
+  return value !== null && min !== null && isBelow(value, min);
 }
 
 export function getFailingRules(checks: Check[]): CheckRule[] {
   return checks.filter((check) => check.status === 'fail').map((check) => check.rule);
-}
-
-function isNosingOptional(code: BuildingCode, goingMm: number | null): boolean {
-  const thresholdMm = code.nosingOptionalFromGoingMm;
-  return thresholdMm !== null && goingMm !== null && !isBelow(goingMm, thresholdMm);
 }

@@ -1,9 +1,10 @@
 import { addOffset, getMidpoint, rotatePoint, type Point } from '../geometry';
 import { formatAngle, formatLength, formatMinimum } from '../length/formatLength';
 import type { LengthFormat } from '../length/units';
-import { getNosingOffsetMm, getTopNosingOffsetMm } from '../stair/siteConditions';
+import { getNosingOffsetMm } from '../stair/materials';
 import { getRunShortfallMm, hasStringer, isRuleFailing } from '../stair/stairQueries';
 import { getFootCutLengthMm, getPlumbCutBottomMm } from '../stair/stringerLayout';
+import { getTopNosingOffsetMm } from '../stair/topConnection';
 import type { Stair } from '../stair/types';
 import type { Dimension } from './dimensions';
 import { measureLabel, type Shape } from './drawing';
@@ -71,7 +72,7 @@ export function drawGuides({ stair, site, projection: { projectPoint } }: Elevat
   const polylines: Point[][] = [];
   if (site.headroom) {
     const floorX = -getNosingOffsetMm(stair.input) - stair.input.goingMm;
-    const topX = stair.totalRunMm - getTopNosingOffsetMm(stair.input);
+    const topX = stair.totalRunMm - getTopNosingOffsetMm(stair.input, stair.treadCount);
     polylines.push([
       projectPoint({ x: floorX, y: 0 }),
       projectPoint({ x: topX, y: stair.input.totalRiseMm }),

@@ -1,12 +1,13 @@
 import { getRectangleCorners, type Point, type Size } from '../geometry';
-import { getNosingOffsetMm, getTopNosingOffsetMm } from '../stair/siteConditions';
-import { BOARD_THICKNESS_MM, RISER_BOARD_THICKNESS_MM } from '../stair/stock';
+import { getNosingOffsetMm } from '../stair/materials';
+import { BOARD_THICKNESS_MM } from '../stair/stock';
 import {
   getFootCutLengthMm,
   getPlumbCutBottomMm,
   getSeatHeightMm,
   getStringerOutline,
 } from '../stair/stringerLayout';
+import { getTopNosingOffsetMm } from '../stair/topConnection';
 import type { Stair } from '../stair/types';
 import type { Shape } from './drawing';
 import type { SiteGeometry } from './elevationSite';
@@ -66,7 +67,7 @@ export function drawFlight(stair: Stair, { projectPoint }: Projection): Shape[] 
 
   for (let stepNumber = 1; stepNumber <= stair.riserCount; stepNumber += 1) {
     const cutX = (stepNumber - 1) * goingMm;
-    const faceX = cutX - RISER_BOARD_THICKNESS_MM;
+    const faceX = cutX - stair.input.riserBoardThicknessMm;
     const nosingX = cutX - getNosingOffsetMm(stair.input);
     const bottomY = stepNumber === 1 ? -lowerFlooringMm : getSeatHeightMm(stair, stepNumber - 1);
     const seatY = getSeatHeightMm(stair, stepNumber);
@@ -92,7 +93,7 @@ export function getFlightHull(stair: Stair, { projectPoint }: Projection): Point
   return [
     { x: firstNosingX, y: 0 },
     { x: firstNosingX, y: stair.riserMm },
-    { x: stair.totalRunMm - getTopNosingOffsetMm(stair.input), y: totalRiseMm },
+    { x: stair.totalRunMm - getTopNosingOffsetMm(stair.input, stair.treadCount), y: totalRiseMm },
     { x: stair.totalRunMm, y: totalRiseMm },
     { x: stair.totalRunMm, y: getPlumbCutBottomMm(stair) },
     { x: getFootCutLengthMm(stair), y: 0 },

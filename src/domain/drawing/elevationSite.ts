@@ -1,5 +1,5 @@
 import type { Point } from '../geometry';
-import { getNosingOffsetMm } from '../stair/siteConditions';
+import { getNosingOffsetMm } from '../stair/materials';
 import { getCheckedHeadroomMm, isHeadroomFromOpening } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { clampValue } from '../tolerance';

@@ -49,6 +49,9 @@ export function findCheckFix(
       return offerFix(project, stair, createLimitFix('widthMm', project, check, format));
     case 'headroom':
       return findHeadroomFix(stair, check, format);
+    case 'topNosing':
+    case 'riserGap':
+      return { fix: null, note: null };
     case 'flightRise':
       return { fix: null, note: 'Split the rise into two flights with a landing between them.' };
   }

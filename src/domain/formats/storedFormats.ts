@@ -6,7 +6,7 @@ import { isCodeDefaultField, type Project } from '../project/project';
 import { parseProjectName } from '../project/projectName';
 import type { ProjectSummary } from '../project/projectSummary';
 import type { Settings } from '../project/settings';
-import { STRINGER_SPACINGS_MM } from '../stair/siteConditions';
+import { STRINGER_SPACINGS_MM } from '../stair/materials';
 import { TOP_MOUNTS } from '../stair/types';
 import { isInRange } from '../tolerance';
 

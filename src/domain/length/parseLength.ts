@@ -1,6 +1,6 @@
 import { isEqual } from '../tolerance';
 import { normalizeLengthText } from './normalizeLengthText';
-import { MM_PER_FOOT, MM_PER_INCH, type Units } from './units';
+import { MM_PER_FOOT, MM_PER_INCH, roundForStorage, type Units } from './units';
 
 export const MAX_LENGTH_TEXT_LENGTH = 40;
 
@@ -107,9 +107,8 @@ function suggestMixedNumber(numerator: string, denominator: string): string | un
   return undefined;
 }
 
-/** Rounds to a nanometre, so that 105 in is stored as 2667 and not as 2666.9999999999995. */
 function createSuccess(valueMm: number): ParseResult {
-  return { ok: true, valueMm: Number(valueMm.toFixed(6)) };
+  return { ok: true, valueMm: roundForStorage(valueMm) };
 }
 
 function createFailure(reason: ParseFailureReason): ParseFailure {

@@ -24,3 +24,8 @@ export function getGridStepMm(format: LengthFormat): number {
 export function roundToGrid(valueMm: number, format: LengthFormat, rounding: Rounding): number {
   return roundToStep(valueMm, getGridStepMm(format), rounding);
 }
+
+/** Rounds to a nanometre, so that 105 in is stored as 2667 and not as 2666.9999999999995. */
+export function roundForStorage(valueMm: number): number {
+  return Math.round(valueMm * 1e6) / 1e6;
+}

@@ -1,8 +1,9 @@
 import { BUILDING_CODES, type CodeId } from '../codes/buildingCodes';
 import { isDeepEqual } from '../json';
 import type { Units } from '../length/units';
+import { DEFAULT_MATERIALS } from '../stair/materials';
 import { DEFAULT_SITE_CONDITIONS } from '../stair/siteConditions';
-import type { StairInput } from '../stair/types';
+import type { CompleteInput } from '../stair/types';
 
 /** Fields whose default depends on the code. */
 export const CODE_DEFAULT_FIELD_IDS = ['goingMm', 'nosingMm'] as const;
@@ -16,7 +17,7 @@ export interface RiserBaseline {
   targetRiserMm: number;
 }
 
-export interface Project extends Omit<Required<StairInput>, 'totalRiseMm'> {
+export interface Project extends Omit<CompleteInput, 'totalRiseMm' | 'riserCount' | 'localLimits'> {
   schemaVersion: 1;
   id: string;
   name: string;
@@ -46,6 +47,7 @@ export function getDefaultInput(codeId: CodeId, units: Units) {
   const { goingMm, nosingMm } = BUILDING_CODES[codeId].defaults;
   return {
     ...DEFAULT_SITE_CONDITIONS,
+    ...DEFAULT_MATERIALS,
     totalRiseMm: null,
     goingMm,
     targetRiserMm: null,

@@ -64,7 +64,7 @@ export function listWarnings(stair: Stair, format: LengthFormat): Advisory[] {
 }
 
 export function listReminderAdvisories(stair: Stair, format: LengthFormat): Advisory[] {
-  const { handrail, guard, landingText } = BUILDING_CODES[stair.input.codeId];
+  const { handrail, guard, landing } = BUILDING_CODES[stair.input.codeId];
   const advisories: Advisory[] = [];
 
   if (stair.reminders.includes('handrail')) {
@@ -85,7 +85,7 @@ export function listReminderAdvisories(stair: Stair, format: LengthFormat): Advi
   advisories.push({
     kind: 'information',
     title: 'Room at both ends',
-    text: fillLengths(landingText, format),
+    text: `Keep a clear, level landing ${formatMinimum(stair.landingDepthMm, format)} deep at the top and the bottom. See ${landing.clause}.`,
   });
   return advisories;
 }

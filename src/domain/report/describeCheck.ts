@@ -17,6 +17,8 @@ const RULE_LABELS: Record<CheckRule, string> = {
   width: 'Width',
   flightRise: 'Flight height',
   flightRiserCount: 'Risers in flight',
+  topNosing: 'Top nosing',
+  riserGap: 'Riser gap',
 };
 
 export const STATUS_LABELS: Record<CheckStatus, string> = { pass: 'Pass', fail: 'Fail', na: 'N/A' };

@@ -2,11 +2,7 @@ import type { HelpKey } from '../help/help';
 import { formatLength } from '../length/formatLength';
 import { MM_PER_FOOT, type LengthFormat } from '../length/units';
 import { hasStringer } from '../stair/stairQueries';
-import {
-  BOARD_THICKNESS_MM,
-  findMetricStockLengthMm,
-  RISER_BOARD_THICKNESS_MM,
-} from '../stair/stock';
+import { BOARD_THICKNESS_MM, findMetricStockLengthMm } from '../stair/stock';
 import type { Stair } from '../stair/types';
 
 export const EXCEEDS_STOCK = 'Exceeds standard stock';
@@ -62,7 +58,7 @@ export function listLumberRows(stair: Stair, format: LengthFormat): LumberRow[] 
 
     // A flush top tread has no riser board behind it, so it also spans that board's thickness.
     const topTreadNote = isFlush
-      ? `, the top one deeper by a riser board (${toText(RISER_BOARD_THICKNESS_MM)})`
+      ? `, the top one deeper by a riser board (${toText(stair.input.riserBoardThicknessMm)})`
       : '';
     const treadSize = toText(widthMm, goingMm + nosingMm, treadThicknessMm);
     rows.push(createRow('treads', stair.treadCount, 'Tread', treadSize + topTreadNote));

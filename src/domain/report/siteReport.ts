@@ -1,9 +1,10 @@
 import { BUILDING_CODES } from '../codes/buildingCodes';
 import { formatLength, formatMaximum, formatMinimum } from '../length/formatLength';
 import type { LengthFormat } from '../length/units';
+import { DEFAULT_MATERIALS } from '../stair/materials';
 import { DEFAULT_SITE_CONDITIONS } from '../stair/siteConditions';
 import { getRunShortfallMm } from '../stair/stairQueries';
-import type { SiteConditions, Stair } from '../stair/types';
+import type { Materials, SiteConditions, Stair } from '../stair/types';
 
 const SUMMARY_LABELS = [
   ['lowerFlooringMm', 'Bottom flooring'],
@@ -18,13 +19,16 @@ const SEPARATOR = ' · ';
 const MAX_LINE_LENGTH = 30;
 
 /** Names the conditions that differ from their defaults, or returns null if none does. */
-export function describeSiteConditions(site: SiteConditions, format: LengthFormat): string | null {
+export function describeSiteConditions(
+  site: SiteConditions & Materials,
+  format: LengthFormat,
+): string | null {
   return listConditions(site, format).join(SEPARATOR) || null;
 }
 
 /** As `describeSiteConditions`, on one line: it counts the conditions that do not fit. */
 export function abbreviateSiteConditions(
-  site: SiteConditions,
+  site: SiteConditions & Materials,
   format: LengthFormat,
 ): string | null {
   const conditions = listConditions(site, format);
@@ -36,11 +40,11 @@ export function abbreviateSiteConditions(
   return (hiddenCount > 0 ? [...shown, `${hiddenCount} more`] : shown).join(SEPARATOR) || null;
 }
 
-function listConditions(site: SiteConditions, format: LengthFormat): string[] {
+function listConditions(site: SiteConditions & Materials, format: LengthFormat): string[] {
   const conditions = site.topMount === 'flush' ? ['Flush top'] : [];
   for (const [key, label] of SUMMARY_LABELS) {
     const valueMm = site[key];
-    if (valueMm !== null && valueMm !== DEFAULT_SITE_CONDITIONS[key]) {
+    if (valueMm !== null && valueMm !== { ...DEFAULT_SITE_CONDITIONS, ...DEFAULT_MATERIALS }[key]) {
       conditions.push(`${label} ${formatLength(valueMm, format)}`);
     }
   }

@@ -1,58 +1,46 @@
-import { BUILDING_CODES } from '../codes/buildingCodes';
+import type { BuildingCode } from '../codes/buildingCodes';
 import { isBelow } from '../tolerance';
-import { RISER_BOARD_THICKNESS_MM } from './stock';
-import type { SiteConditions, StairInput } from './types';
-
-export const STRINGER_SPACINGS_MM = [406.4, 304.8, 228.6] as const;
+import type { CompleteInput, SiteConditions } from './types';
 
 export const DEFAULT_SITE_CONDITIONS: SiteConditions = {
   topMount: 'belowFloor',
+  upperOverhangMm: null,
   lowerFlooringMm: 0,
   upperFlooringMm: 0,
   upperFloorThicknessMm: null,
   openingLengthMm: null,
   availableRunMm: null,
-  maxStringerSpacingMm: STRINGER_SPACINGS_MM[0],
 };
 
-/** How far each nosing stands in front of its riser cut. */
-export function getNosingOffsetMm(input: StairInput): number {
-  return input.nosingMm + RISER_BOARD_THICKNESS_MM;
-}
-
-/** Horizontal distance from the header face to the nosing that is level with the upper floor. */
-export function getTopNosingOffsetMm(input: StairInput): number {
-  return getNosingOffsetMm(input) + (input.topMount === 'flush' ? input.goingMm : 0);
+/** The line through the nosings, which headroom is measured from. */
+export interface NosingLine {
+  /** Rise over going. */
+  slope: number;
+  /** From the header face to where the line meets the upper floor level. */
+  topOffsetMm: number;
 }
 
 /** Null without a floor thickness, or when the lower ceiling itself is under the code headroom. */
 export function calculateMinOpeningLengthMm(
-  input: Required<StairInput>,
-  riserMm: number,
+  { totalRiseMm, upperFloorThicknessMm }: CompleteInput,
+  code: BuildingCode,
+  { slope, topOffsetMm }: NosingLine,
 ): number | null {
-  const floorThicknessMm = input.upperFloorThicknessMm;
-  if (floorThicknessMm === null) return null;
-  const codeHeadroomMm = BUILDING_CODES[input.codeId].limits.headroom.min;
-  if (isBelow(input.totalRiseMm - floorThicknessMm, codeHeadroomMm)) return null;
-  const descentMm = codeHeadroomMm + floorThicknessMm;
-  return (descentMm * input.goingMm) / riserMm + getTopNosingOffsetMm(input);
+  if (upperFloorThicknessMm === null) return null;
+  const descentMm = code.limits.headroom.min + upperFloorThicknessMm;
+  return isBelow(totalRiseMm, descentMm) ? null : descentMm / slope + topOffsetMm;
 }
 
 /** Vertical distance from the nosing line, or the lower floor, to the far edge of the opening. */
 export function calculateOpeningHeadroomMm(
-  input: Required<StairInput>,
-  riserMm: number,
+  { totalRiseMm, upperFloorThicknessMm, openingLengthMm }: CompleteInput,
+  code: BuildingCode,
+  { slope, topOffsetMm }: NosingLine,
 ): number | null {
-  if (input.upperFloorThicknessMm === null || input.openingLengthMm === null) return null;
-  const descentMm =
-    ((input.openingLengthMm - getTopNosingOffsetMm(input)) * riserMm) / input.goingMm;
-  return Math.max(0, Math.min(descentMm, input.totalRiseMm) - input.upperFloorThicknessMm);
-}
-
-export function calculateSpareRunMm(
-  input: Required<StairInput>,
-  totalRunMm: number,
-): number | null {
-  if (input.availableRunMm === null) return null;
-  return input.availableRunMm - (totalRunMm + getNosingOffsetMm(input));
+  if (openingLengthMm === null) return null;
+  const descentMm = Math.min((openingLengthMm - topOffsetMm) * slope, totalRiseMm);
+  const headroomMm = Math.max(0, descentMm - (upperFloorThicknessMm ?? 0));
+  // Without a floor thickness this is an upper bound, which can prove only a failure.
+  const isDecided = upperFloorThicknessMm !== null || isBelow(headroomMm, code.limits.headroom.min);
+  return isDecided ? headroomMm : null;
 }

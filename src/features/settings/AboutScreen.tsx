@@ -10,7 +10,7 @@ import { TextRows } from './TextRows';
 
 const CODE_ROWS = CODE_IDS.map((codeId) => ({
   title: BUILDING_CODES[codeId].name,
-  text: describeCodeScope(codeId),
+  text: describeCodeScope(BUILDING_CODES[codeId]),
 }));
 
 const PRIVACY_ROWS = [

@@ -12,7 +12,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Section } from '@/components/ui/Section';
 import { SegmentedPicker } from '@/components/ui/SegmentedPicker';
 import { Touchable } from '@/components/ui/Touchable';
-import { describeCodeScope } from '@/domain/codes/buildingCodes';
+import { BUILDING_CODES, describeCodeScope } from '@/domain/codes/buildingCodes';
 import { formatLength } from '@/domain/length/formatLength';
 import { FRACTION_DENOMINATORS, MM_PER_INCH, UNITS, UNITS_NAMES } from '@/domain/length/units';
 import { useFontScale } from '@/lib/layoutHooks';
@@ -47,7 +47,7 @@ export function SettingsScreen() {
                 onChange={(value) => changeSettings({ defaultCode: value })}
               />
               <AppText variant="detail" color="mutedText">
-                {describeCodeScope(defaultCode)}
+                {describeCodeScope(BUILDING_CODES[defaultCode])}
               </AppText>
             </View>
             <View style={styles.row}>

@@ -3,7 +3,7 @@ import { CODE_OPTIONS } from '@/components/shared/codeOptions';
 import { InfoButton } from '@/components/shared/HelpTarget';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedPicker } from '@/components/ui/SegmentedPicker';
-import { describeCodeScope } from '@/domain/codes/buildingCodes';
+import { BUILDING_CODES, describeCodeScope } from '@/domain/codes/buildingCodes';
 import { applyCodeChange } from '@/domain/project/projectEdits';
 import { useEditor } from '@/store/storeHooks';
 
@@ -21,7 +21,7 @@ export function CodePicker() {
       />
       <View style={styles.scope}>
         <AppText variant="detail" color="mutedText" style={styles.scopeText}>
-          {describeCodeScope(codeId)}
+          {describeCodeScope(BUILDING_CODES[codeId])}
         </AppText>
         <InfoButton helpKey="code" />
       </View>

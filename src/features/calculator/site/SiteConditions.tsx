@@ -13,7 +13,7 @@ import { formatLength } from '@/domain/length/formatLength';
 import { toSpokenText } from '@/domain/length/measurementText';
 import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { abbreviateSiteConditions } from '@/domain/report/siteReport';
-import { STRINGER_SPACINGS_MM } from '@/domain/stair/siteConditions';
+import { STRINGER_SPACINGS_MM } from '@/domain/stair/materials';
 import { useEditor, useEditorStore, useLengthFormat } from '@/store/storeHooks';
 import { OpeningOutcome, RunOutcome } from './SiteOutcomes';
 import { TopMountPicker } from './TopMountPicker';
