@@ -1,3 +1,5 @@
+import { clampValue } from './tolerance';
+
 export interface Point {
   x: number;
   y: number;
@@ -9,6 +11,11 @@ export interface Size {
 }
 
 export type Rectangle = Point & Size;
+
+export type Segment = [start: Point, end: Point];
+
+/** The smallest width and height of anything that can be tapped, in points. */
+export const MIN_TOUCH_TARGET = 44;
 
 export function getRectangleCorners(x1: number, y1: number, x2: number, y2: number): Point[] {
   return [
@@ -51,4 +58,16 @@ export function clipPolygon(
     }
   });
   return clipped;
+}
+
+export function getDistanceToSegment(point: Point, [start, end]: Segment): number {
+  const x = end.x - start.x;
+  const y = end.y - start.y;
+  const projected = ((point.x - start.x) * x + (point.y - start.y) * y) / (x * x + y * y || 1);
+  const nearest = addOffset(
+    start,
+    x * clampValue(projected, 0, 1),
+    y * clampValue(projected, 0, 1),
+  );
+  return Math.hypot(point.x - nearest.x, point.y - nearest.y);
 }

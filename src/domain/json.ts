@@ -21,3 +21,21 @@ export function isDeepEqual(first: unknown, second: unknown): boolean {
     keys.every((key) => isDeepEqual(first[key], second[key]))
   );
 }
+
+/** A 32-bit FNV-1a hash of a JSON value, in any key order. */
+export function hashJson(value: unknown): string {
+  const json = JSON.stringify(value, (_, child: unknown) =>
+    isObject(child)
+      ? Object.fromEntries(
+          Object.keys(child)
+            .sort()
+            .map((key) => [key, child[key]]),
+        )
+      : child,
+  );
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < json.length; index += 1) {
+    hash = Math.imul(hash ^ json.charCodeAt(index), 0x01000193);
+  }
+  return (hash >>> 0).toString(16);
+}

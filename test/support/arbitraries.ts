@@ -3,10 +3,9 @@ import { CODE_IDS } from '@/domain/codes/buildingCodes';
 import { FRACTION_DENOMINATORS, UNITS } from '@/domain/length/units';
 import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import { LENGTH_FIELD_IDS, LENGTH_FIELDS } from '@/domain/project/lengthFields';
-import { createProject } from '@/domain/project/project';
-import { setFieldValue } from '@/domain/project/projectEdits';
 import { STRINGER_SPACINGS_MM } from '@/domain/stair/materials';
-import { TOP_MOUNTS } from '@/domain/stair/types';
+import { RISER_STYLES, TOP_MOUNTS } from '@/domain/stair/types';
+import { createSampleProject } from '../../dev/sampleProjects';
 
 export const codeIdArbitrary = fc.constantFrom(...CODE_IDS);
 
@@ -21,35 +20,45 @@ function createLengthArbitrary(fieldId) {
   return fc.integer({ min: minMm * 100, max: maxMm * 100 }).map((value) => value / 100);
 }
 
-/** Each field is set in half of the projects, or in all of them if `isEveryFieldSet`. */
-function createProjectArbitrary(isEveryFieldSet) {
-  const lengths = LENGTH_FIELD_IDS.map((fieldId) => {
-    const length = createLengthArbitrary(fieldId);
-    return [
-      fieldId,
-      isEveryFieldSet || fieldId === 'totalRiseMm' ? length : fc.option(length, { freq: 2 }),
-    ];
-  });
-  return fc
-    .record({
-      codeId: codeIdArbitrary,
-      units: fc.constantFrom(...UNITS),
-      topMount: fc.constantFrom(...TOP_MOUNTS),
-      maxStringerSpacingMm: fc.constantFrom(...STRINGER_SPACINGS_MM),
-      lengths: fc.record(Object.fromEntries(lengths)),
-    })
-    .map(({ codeId, units, lengths, ...site }) =>
-      LENGTH_FIELD_IDS.reduce(
-        (project, fieldId) => setFieldValue(project, fieldId, lengths[fieldId]),
-        {
-          ...createProject({ id: 'id', name: 'Stair 1', codeId, units, createdAt: 0 }),
-          ...site,
-        },
-      ),
-    );
-}
+const lengthArbitraries = LENGTH_FIELD_IDS.map((fieldId) => {
+  const length = createLengthArbitrary(fieldId);
+  return [
+    fieldId,
+    fieldId === 'totalRiseMm' ? length : fc.option(length, { nil: undefined, freq: 2 }),
+  ];
+});
 
-export const projectArbitrary = createProjectArbitrary(false);
+/** Each optional field is set in half of the projects, anywhere in its range. */
+export const projectArbitrary = fc
+  .record({
+    name: fc.constant('Stair'),
+    codeId: codeIdArbitrary,
+    units: fc.constantFrom(...UNITS),
+    topMount: fc.constantFrom(...TOP_MOUNTS),
+    riserStyle: fc.constantFrom(...RISER_STYLES),
+    maxStringerSpacingMm: fc.constantFrom(...STRINGER_SPACINGS_MM),
+    ...Object.fromEntries(lengthArbitraries),
+  })
+  .map(createSampleProject);
 export const stairArbitrary = projectArbitrary.map(calculateProjectStair);
 export const stringerStairArbitrary = stairArbitrary.filter((stair) => stair.treadCount > 0);
-export const fullSiteStairArbitrary = createProjectArbitrary(true).map(calculateProjectStair);
+
+const createOptionalLength = (min, max) =>
+  fc.option(fc.integer({ min, max }), { nil: undefined, freq: 2 });
+
+/** Stairs that people build, on any site and of any material. */
+export const realisticProjectArbitrary = fc
+  .record({
+    name: fc.constant('Stair'),
+    codeId: codeIdArbitrary,
+    totalRiseMm: fc.integer({ min: 500, max: 3400 }),
+    goingMm: createOptionalLength(230, 300),
+    topMount: fc.constantFrom(...TOP_MOUNTS),
+    riserStyle: fc.constantFrom(...RISER_STYLES),
+    upperOverhangMm: createOptionalLength(0, 60),
+    lowerFlooringMm: createOptionalLength(0, 30),
+    upperFloorThicknessMm: createOptionalLength(180, 350),
+    openingLengthMm: createOptionalLength(2400, 3800),
+    availableRunMm: createOptionalLength(2400, 5000),
+  })
+  .map(createSampleProject);

@@ -20,3 +20,23 @@ export function createTestStair(overrides = {}) {
 export function getCheck(stair, rule) {
   return stair.checks.find((check) => check.rule === rule);
 }
+
+/** Two 5/4×6 boards to a tread, under decking that overhangs the rim by 1 in. */
+export const DECK_STAIR = {
+  totalRiseMm: convertInches(58.75),
+  goingMm: undefined,
+  widthMm: 1219.2,
+  treadBoardWidthMm: 139.7,
+  treadBoardGapMm: 6.35,
+  maxStringerSpacingMm: 304.8,
+  upperOverhangMm: 25.4,
+};
+
+/** No stair fits this site under the IRC, and one does at 8 1/4 by 9 in. */
+export const TIGHT_BASEMENT = {
+  totalRiseMm: 2574.925,
+  goingMm: undefined,
+  upperFloorThicknessMm: 285.75,
+  openingLengthMm: 2743.2,
+  availableRunMm: 2997.2,
+};

@@ -18,13 +18,34 @@ export const NO_LOCAL_LIMITS: LocalLimits = {
   headroomMinMm: null,
 };
 
+export interface LocalLimitPreset {
+  /** A `fillLengths` template. */
+  title: string;
+  description: string;
+  lengths: Partial<LocalLimits>;
+}
+
 /** Common amendments. They name no state, because amendments change. */
-export const LOCAL_LIMIT_PRESETS: Partial<Record<CodeId, LocalLimits[]>> = {
+export const LOCAL_LIMIT_PRESETS: Partial<Record<CodeId, LocalLimitPreset[]>> = {
   IRC2021: [
-    { ...NO_LOCAL_LIMITS, riserMaxMm: 209.55, goingMinMm: 228.6 },
-    { ...NO_LOCAL_LIMITS, riserMaxMm: 203.2, goingMinMm: 228.6 },
+    {
+      title: '{max:209.55} × {min:228.6}',
+      description: 'Riser and going',
+      lengths: { riserMaxMm: 209.55, goingMinMm: 228.6 },
+    },
+    {
+      title: '{max:203.2} × {min:228.6}',
+      description: 'Riser and going',
+      lengths: { riserMaxMm: 203.2, goingMinMm: 228.6 },
+    },
   ],
-  UKPartK: [{ ...NO_LOCAL_LIMITS, headroomMinMm: 1900 }],
+  UKPartK: [
+    {
+      title: '{min:1900} headroom',
+      description: 'Loft conversion',
+      lengths: { headroomMinMm: 1900 },
+    },
+  ],
 };
 
 /** Returns the code with `localLimits` applied to its limits and to its defaults. */

@@ -1,4 +1,5 @@
-import { BUILDING_CODES, type CodeId } from '../codes/buildingCodes';
+import type { BuildingCode, CodeId } from '../codes/buildingCodes';
+import { resolveCode, type LocalLimitsByCode } from '../codes/localLimits';
 import { isDeepEqual } from '../json';
 import type { Units } from '../length/units';
 import { DEFAULT_MATERIALS } from '../stair/materials';
@@ -11,55 +12,62 @@ export type CodeDefaultFieldId = (typeof CODE_DEFAULT_FIELD_IDS)[number];
 
 export const DEFAULT_TREAD_THICKNESS_MM: Record<Units, number> = { imperial: 25.4, metric: 25 };
 
-/** The code and target under which the total rise was divided. See `resolveTargetRiser`. */
-export interface RiserBaseline {
-  codeId: CodeId;
-  targetRiserMm: number;
-}
-
 export interface Project extends Omit<CompleteInput, 'totalRiseMm' | 'riserCount' | 'localLimits'> {
-  schemaVersion: 1;
+  schemaVersion: 2;
   id: string;
   name: string;
+  siteAddress: string;
+  notes: string;
   units: Units;
   totalRiseMm: number | null;
-  /** The code-dependent fields that the user set. A code switch keeps their values. */
+  /** The code-dependent fields that the user set. The others follow the code. */
   editedFields: CodeDefaultFieldId[];
-  riserBaseline: RiserBaseline;
+  /** The count that the user chose, and the total rise at that moment. */
+  chosenRisers: { count: number; totalRiseMm: number } | null;
+  /** The code that was active when the total rise was last typed. See `resolveRiserCount`. */
+  riseCodeId: CodeId;
+  localLimits: LocalLimitsByCode;
   createdAt: number;
   updatedAt: number;
 }
 
-type NewProjectOptions = Pick<Project, 'id' | 'name' | 'codeId' | 'units' | 'createdAt'>;
+export type ProjectEdit = (project: Project) => Project;
 
-export function createProject(options: NewProjectOptions): Project {
+type NewProjectOptions = Pick<Project, 'id' | 'name' | 'codeId' | 'units' | 'createdAt'> &
+  Partial<Pick<Project, 'localLimits'>>;
+
+export function createProject({ localLimits = {}, ...options }: NewProjectOptions): Project {
   return {
-    schemaVersion: 1,
+    schemaVersion: 2,
     ...options,
     updatedAt: options.createdAt,
-    ...getDefaultInput(options.codeId, options.units),
+    siteAddress: '',
+    notes: '',
+    ...getDefaultInput(resolveCode(options.codeId, localLimits[options.codeId]), options.units),
     editedFields: [],
-    riserBaseline: getDefaultBaseline(options.codeId),
+    chosenRisers: null,
+    riseCodeId: options.codeId,
+    localLimits,
   };
 }
 
-export function getDefaultInput(codeId: CodeId, units: Units) {
-  const { goingMm, nosingMm } = BUILDING_CODES[codeId].defaults;
+export function getDefaultInput({ defaults }: BuildingCode, units: Units) {
   return {
-    ...DEFAULT_SITE_CONDITIONS,
-    ...DEFAULT_MATERIALS,
     totalRiseMm: null,
-    goingMm,
     targetRiserMm: null,
+    goingMm: defaults.goingMm,
     treadThicknessMm: DEFAULT_TREAD_THICKNESS_MM[units],
-    nosingMm,
+    nosingMm: defaults.nosingMm,
     widthMm: 914.4,
     headroomMm: null,
+    ...DEFAULT_SITE_CONDITIONS,
+    ...DEFAULT_MATERIALS,
   };
 }
 
-export function getDefaultBaseline(codeId: CodeId): RiserBaseline {
-  return { codeId, targetRiserMm: BUILDING_CODES[codeId].defaults.targetRiserMm };
+/** Returns a code, by default the active one, with the project's local limits for it. */
+export function getProjectCode(project: Project, codeId = project.codeId): BuildingCode {
+  return resolveCode(codeId, project.localLimits[codeId]);
 }
 
 export function isCodeDefaultField(fieldId: unknown): fieldId is CodeDefaultFieldId {

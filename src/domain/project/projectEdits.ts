@@ -1,16 +1,15 @@
-import { BUILDING_CODES, type CodeId } from '../codes/buildingCodes';
-import { countRisers } from '../stair/countRisers';
-import { isInRange } from '../tolerance';
-import { LENGTH_FIELDS, type LengthFieldId } from './lengthFields';
-import {
-  CODE_DEFAULT_FIELD_IDS,
-  getDefaultBaseline,
-  getDefaultInput,
-  isCodeDefaultField,
-  type Project,
-} from './project';
+import type { CodeId } from '../codes/buildingCodes';
+import { NO_LOCAL_LIMITS, type LocalLimits } from '../codes/localLimits';
+import { isDeepEqual } from '../json';
+import type { StairOption } from '../stair/listStairOptions';
+import { isEqual } from '../tolerance';
+import { getDefaultGoingMm, refreshCodeDefaults } from './codeDefaults';
+import { getDefaultValueMm, getLocalLimits } from './fieldValues';
+import { isLimitField, type LengthFieldId } from './lengthFields';
+import { CODE_DEFAULT_FIELD_IDS, isCodeDefaultField, type Project } from './project';
+import { getApplicableChoice } from './resolveRiserCount';
 
-export type ProjectEdit = (project: Project) => Project;
+// Each edit returns a project whose unedited going and nosing are up to date.
 
 /** Sets a field as a user edit. A `valueMm` of null resets the field to its default. */
 export function setFieldValue(
@@ -18,43 +17,62 @@ export function setFieldValue(
   fieldId: LengthFieldId,
   valueMm: number | null,
 ): Project {
-  const defaultMm = getDefaultInput(project.codeId, project.units)[fieldId];
-  const edited: Project = { ...project, [fieldId]: valueMm ?? defaultMm };
+  if (isLimitField(fieldId)) {
+    return setLocalLimits(project, { ...getLocalLimits(project), [fieldId]: valueMm });
+  }
+  const edited: Project = { ...project, [fieldId]: valueMm ?? getDefaultValueMm(project, fieldId) };
 
   if (isCodeDefaultField(fieldId)) {
-    const otherFields = project.editedFields.filter((otherId) => otherId !== fieldId);
-    edited.editedFields = valueMm === null ? otherFields : [...otherFields, fieldId];
+    edited.editedFields = CODE_DEFAULT_FIELD_IDS.filter((id) =>
+      id === fieldId ? valueMm !== null : project.editedFields.includes(id),
+    );
   }
-  if (fieldId === 'totalRiseMm' || (fieldId === 'targetRiserMm' && valueMm === null)) {
-    edited.riserBaseline = getDefaultBaseline(project.codeId);
+  if (fieldId === 'totalRiseMm') {
+    edited.riseCodeId = project.codeId;
+    edited.chosenRisers = getApplicableChoice(edited);
   }
-  return edited;
+  if (fieldId === 'targetRiserMm') {
+    if (valueMm !== null) edited.chosenRisers = null;
+    else if (project.targetRiserMm !== null) edited.riseCodeId = project.codeId;
+  }
+  return refreshCodeDefaults(edited);
 }
 
-/** Switches the code, and gives each unedited code-dependent field the new code's default. */
 export function applyCodeChange(project: Project, codeId: CodeId): Project {
-  const switched = { ...project, codeId };
-  for (const fieldId of CODE_DEFAULT_FIELD_IDS) {
-    if (!project.editedFields.includes(fieldId)) {
-      switched[fieldId] = BUILDING_CODES[codeId].defaults[fieldId];
-    }
-  }
-  return switched;
+  return refreshCodeDefaults({ ...project, codeId });
 }
 
-/** Divides the total rise again, into the fewest risers that the active code allows. */
-export function recalculateRisers(project: Project): Project {
-  const { codeId } = project;
-  const riserBaseline = { codeId, targetRiserMm: BUILDING_CODES[codeId].limits.riser.max };
-  return { ...project, targetRiserMm: null, riserBaseline };
+export function chooseRiserCount(project: Project, count: number): Project {
+  const { totalRiseMm } = project;
+  if (totalRiseMm === null) return project;
+  return refreshCodeDefaults({
+    ...project,
+    targetRiserMm: null,
+    chosenRisers: { count, totalRiseMm },
+  });
 }
 
-/** Returns the target riser that yields `riserCount`, or null if no target in range does. */
-export function findTargetForRiserCount(project: Project, riserCount: number): number | null {
-  if (project.totalRiseMm === null) return null;
-  const targetMm = project.totalRiseMm / riserCount;
-  const { minMm, maxMm } = LENGTH_FIELDS.targetRiserMm;
-  if (!isInRange(targetMm, minMm, maxMm)) return null;
-  const actualCount = countRisers(project.totalRiseMm, targetMm, BUILDING_CODES[project.codeId]);
-  return actualCount === riserCount ? targetMm : null;
+/** Marks the going as edited only if it differs from the default for that count. */
+export function applyOption(project: Project, { riserCount, goingMm }: StairOption): Project {
+  const chosen = chooseRiserCount(project, riserCount);
+  if (isEqual(chosen.goingMm, goingMm)) return chosen;
+  const isDefault = isEqual(getDefaultGoingMm(chosen), goingMm);
+  return setFieldValue(chosen, 'goingMm', isDefault ? null : goingMm);
+}
+
+export function restoreAutomaticRisers(project: Project): Project {
+  return refreshCodeDefaults({
+    ...project,
+    targetRiserMm: null,
+    chosenRisers: null,
+    riseCodeId: project.codeId,
+  });
+}
+
+/** Replaces the limits of the active code. */
+export function setLocalLimits(project: Project, { sourceName, ...lengths }: LocalLimits): Project {
+  const limits = sourceName ? { ...lengths, sourceName } : lengths;
+  const localLimits = { ...project.localLimits, [project.codeId]: limits };
+  if (isDeepEqual(limits, NO_LOCAL_LIMITS)) delete localLimits[project.codeId];
+  return refreshCodeDefaults({ ...project, localLimits });
 }

@@ -1,6 +1,6 @@
 import { BUILDING_CODES } from '../codes/buildingCodes';
-import { calculateProjectStair } from './calculateProjectStair';
 import type { Project } from './project';
+import { resolveRiserCount } from './resolveRiserCount';
 
 /** One row of the project list. */
 export interface ProjectSummary extends Pick<
@@ -13,7 +13,7 @@ export interface ProjectSummary extends Pick<
 
 export function summarizeProject(project: Project): ProjectSummary {
   const { id, name, codeId, units, updatedAt } = project;
-  const riserCount = calculateProjectStair(project)?.riserCount ?? null;
+  const riserCount = resolveRiserCount(project)?.count ?? null;
   return { id, name, codeId, units, riserCount, updatedAt };
 }
 

@@ -1,4 +1,5 @@
-import { decodeIndex, decodeProject, encodeIndex } from '@/domain/formats/storedFormats';
+import { decodeIndex, encodeIndex } from '@/domain/formats/indexFormat';
+import { decodeProject } from '@/domain/formats/projectFormats';
 import { isDeepEqual } from '@/domain/json';
 import type { Project } from '@/domain/project/project';
 import { summarizeProject, type ProjectSummary } from '@/domain/project/projectSummary';
@@ -23,6 +24,15 @@ export interface ProjectListing {
   hasLoadFailed: boolean;
   /** The project saved last since launch. */
   lastSaved: ProjectSummary | null;
+}
+
+/** False when that cannot be known. */
+export function hasNoProjects({
+  summaries,
+  unreadableProjects,
+  hasLoadFailed,
+}: ProjectListing): boolean {
+  return summaries.length === 0 && unreadableProjects.length === 0 && !hasLoadFailed;
 }
 
 export type ProjectRepository = ReturnType<typeof createProjectRepository>;

@@ -1,4 +1,4 @@
-import type { DecodeFailure, DecodeResult } from '@/domain/formats/storedFormats';
+import type { DecodeFailure, DecodeResult } from '@/domain/formats/decodeVersioned';
 import { parseJson } from '@/domain/json';
 import type { KeyValueStore } from '../services';
 
