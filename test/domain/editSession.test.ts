@@ -1,15 +1,17 @@
+import { applyFieldText } from '@/domain/input/applyFieldText';
 import {
   activateField,
   applyEdit,
+  cancelField,
   enterText,
-  getResultStatus,
-  getShownFailure,
   showFailure,
   startSession,
+  switchUnits,
+  undoEdit,
 } from '@/domain/input/editSession';
-import { applyTextKey, stepFieldValue } from '@/domain/input/keypadEditing';
+import { canUndo, getResultStatus, getShownFailure } from '@/domain/input/sessionQueries';
 import { applyCodeChange } from '@/domain/project/projectEdits';
-import { createTestProject, IMPERIAL, METRIC } from '../support/fixtures';
+import { createTestProject } from '../support/fixtures';
 
 /** Enters every prefix of `text`, as a keyboard does. */
 function typeText(fieldId, text, session = startSession(createTestProject())) {
@@ -65,7 +67,7 @@ describe('typing into a field', () => {
   });
 
   test('a code switch during typing survives later invalid text', () => {
-    const switched = applyEdit(typeText('totalRiseMm', '96'), (project) =>
+    const switched = applyEdit(typeText('totalRiseMm', '96'), 'Switch', (project) =>
       applyCodeChange(project, 'NCC'),
     );
     expect(typeText('totalRiseMm', '9/0', switched).project).toMatchObject({
@@ -75,44 +77,79 @@ describe('typing into a field', () => {
   });
 
   test('a units switch keeps a valid typed value', () => {
-    const session = applyEdit(typeText('totalRiseMm', '200'), (project) => ({
-      ...project,
-      units: 'metric',
-    }));
+    const session = switchUnits(typeText('totalRiseMm', '200'), 'metric');
     expect(session.project.totalRiseMm).toBe(5080);
   });
 
   test('a units switch reads invalid text again in the new units', () => {
-    const session = applyEdit(typeText('totalRiseMm', '2600'), (project) => ({
-      ...project,
-      units: 'metric',
-    }));
+    const session = switchUnits(typeText('totalRiseMm', '2600'), 'metric');
     expect([session.project.totalRiseMm, getResultStatus(session)]).toEqual([2600, 'current']);
   });
 });
 
-describe('keypad keys', () => {
-  test.each([
-    ['105"', [0, 4], { type: 'insert', text: '9' }, '9'],
-    ['15', [1, 1], { type: 'insert', text: '0' }, '105'],
-    ['105', [3, 3], { type: 'fraction', text: '1/2' }, '105 1/2'],
-    ['7 1/2"', [6, 6], { type: 'fraction', text: '3/4' }, '7 3/4'],
-    ["8' ", [3, 3], { type: 'fraction', text: '1/2' }, "8' 1/2"],
-    ['1"', [0, 2], { type: 'fraction', text: '3/4' }, '3/4'],
-    ['105', [2, 2], { type: 'backspace' }, '15'],
-    ['105', [0, 3], { type: 'backspace' }, ''],
-    ['105', [1, 1], { type: 'clear' }, ''],
-  ])('%s with selection %j and key %j gives %j', (text, [start, end], key, expected) => {
-    expect(applyTextKey({ text, selection: { start, end } }, key).text).toBe(expected);
+describe('Cancel', () => {
+  test('restores the project as it was at focus', () => {
+    const session = startSession(createTestProject());
+    expect(cancelField(typeText('totalRiseMm', '96', session)).project).toBe(session.project);
   });
 
-  test('a step moves by the chosen precision', () => {
-    expect(stepFieldValue('goingMm', 254, 1, { ...IMPERIAL, fractionDenominator: 8 })).toBeCloseTo(
-      257.175,
+  test('restores the value after a code switch has committed the typed one', () => {
+    const switched = applyEdit(typeText('totalRiseMm', '96'), 'Switch', (project) =>
+      applyCodeChange(project, 'NCC'),
     );
+    expect(cancelField(switched).project).toMatchObject({ codeId: 'NCC', totalRiseMm: 2667 });
   });
 
-  test('a step stops at the end of the range', () => {
-    expect(stepFieldValue('goingMm', 150, -1, METRIC)).toBe(150);
+  test('drops invalid text', () => {
+    expect(getResultStatus(cancelField(typeText('goingMm', '9/0')))).toBe('current');
+  });
+});
+
+describe('Undo', () => {
+  const finishField = (...typing) => activateField(typeText(...typing), null);
+
+  test('reverts a whole field in one step', () => {
+    expect(undoEdit(finishField('totalRiseMm', '96 1/2')).session.project.totalRiseMm).toBe(2667);
+  });
+
+  test('reverts only the last of two fields', () => {
+    const { project } = undoEdit(
+      finishField('goingMm', '11', finishField('totalRiseMm', '96')),
+    ).session;
+    expect(project).toMatchObject({ totalRiseMm: 2438.4, goingMm: 254 });
+  });
+
+  test('reverts the field that is still being typed', () => {
+    expect(undoEdit(typeText('totalRiseMm', '96')).session.project.totalRiseMm).toBe(2667);
+  });
+
+  test('drops invalid text', () => {
+    const session = finishField('nosingMm', '9/0', finishField('goingMm', '11'));
+    expect(getResultStatus(undoEdit(session).session)).toBe('current');
+  });
+
+  test('keeps the units', () => {
+    const session = switchUnits(finishField('goingMm', '11'), 'metric');
+    expect(undoEdit(session).session.project).toMatchObject({ units: 'metric', goingMm: 254 });
+  });
+
+  test('has no step for a field that ends where it began', () => {
+    expect(canUndo(finishField('totalRiseMm', '105'))).toBe(false);
+  });
+});
+
+test('an edit that hides a field drops its invalid text', () => {
+  const session = applyEdit(typeText('upperOverhangMm', '9/0'), 'Flush', (project) => ({
+    ...project,
+    topMount: 'flush',
+  }));
+  expect(getResultStatus(session)).toBe('current');
+});
+
+test('a local minimum going above the maximum of the code is refused', () => {
+  const project = createTestProject({ codeId: 'UKPartK' });
+  expect(applyFieldText(project, 'goingMinMm', '301 mm')).toMatchObject({
+    reason: 'aboveCodeMaximum',
+    maxMm: 300,
   });
 });

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { describeFieldFailure } from '@/domain/input/validateFieldText';
+import { describeFieldFailure } from '@/domain/input/describeFieldFailure';
 import { formatFeetAndInches, formatLength } from '@/domain/length/formatLength';
 import { parseLength } from '@/domain/length/parseLength';
 import { roundToGrid, UNITS } from '@/domain/length/units';
 import lengthCases from '../data/length-cases.json';
 import { formatArbitrary } from '../support/arbitraries';
-import { IMPERIAL } from '../support/fixtures';
+import { IMPERIAL, METRIC } from '../support/fixtures';
 
 const lengthArbitrary = fc.double({ min: 0, max: 30000, noNaN: true });
 
@@ -64,6 +64,9 @@ test.each([
 
 const REJECTIONS = [
   ['9/0', 'imperial', 'zeroDenominator'],
+  ['105 1/26', 'imperial', 'unusualDenominator'],
+  ['105²', 'imperial', 'straySuperscript'],
+  ['28.28 cm', 'metric', 'finerThanMillimetre'],
   ['11/4', 'imperial', 'improperFraction'],
   ['8 9', 'imperial', 'twoNumbers'],
   ['−105', 'imperial', 'negative'],
@@ -75,6 +78,19 @@ const REJECTIONS = [
 
 test.each(REJECTIONS)('rejects %s in %s as %s', (text, units, reason) => {
   expect(parseLength(text, units)).toMatchObject({ ok: false, reason });
+});
+
+test.each(['105 1/16', '105 1/32', '105 1/64', '105 1/3'])(
+  'accepts the denominator of %s',
+  (text) => {
+    expect(parseLength(text, 'imperial').ok).toBe(true);
+  },
+);
+
+test.each(['28.28 cm', '282.8 mm'])('the message for %s does not ask for a unit', (text) => {
+  expect(describeFieldFailure('goingMm', parseLength(text, 'metric'), METRIC)).toBe(
+    'That is not a whole number of millimetres. Round it to the nearest one.',
+  );
 });
 
 test('each reason for rejection has its own message', () => {

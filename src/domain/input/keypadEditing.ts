@@ -18,16 +18,27 @@ export type TextKey =
   | { type: 'backspace' }
   | { type: 'clear' };
 
+const METRIC_UNIT = /\s*(?:mm|cm|m)$/i;
+const TRAILING_FRACTION = /(?:\d*\/\d*)?"?\s*$/;
+
 export function applyTextKey({ text, selection }: EditedText, key: TextKey): EditedText {
-  const before = text.slice(0, selection.start);
-  const after = text.slice(selection.end);
+  // The keypad has no letters, so the caret stays in front of a metric unit.
+  const number = text.replace(METRIC_UNIT, '');
+  const start = Math.min(selection.start, number.length);
+  const end = Math.min(selection.end, number.length);
+  const isWholeNumberSelected = start === 0 && end === number.length;
+  const before = number.slice(0, start);
+  const after = isWholeNumberSelected ? '' : text.slice(end);
+
   switch (key.type) {
     case 'insert':
       return joinAtCaret(before + key.text, after);
     case 'fraction':
-      return joinAtCaret(appendFraction(before, key.text), after);
-    case 'backspace':
-      return joinAtCaret(selection.start === selection.end ? before.slice(0, -1) : before, after);
+      return joinAtCaret(replaceFraction(isWholeNumberSelected ? '' : text, key.text), '');
+    case 'backspace': {
+      const edited = joinAtCaret(start === end ? before.slice(0, -1) : before, after);
+      return edited.text.replace(METRIC_UNIT, '') === '' ? joinAtCaret('', '') : edited;
+    }
     case 'clear':
       return joinAtCaret('', '');
   }
@@ -41,14 +52,18 @@ export function stepFieldValue(
   format: LengthFormat,
 ): number {
   const { minMm, maxMm } = LENGTH_FIELDS[fieldId];
-  const steppedMm = roundToGrid(valueMm, format, 'nearest') + direction * getGridStepMm(format);
-  const lowestMm = roundToGrid(minMm, format, 'up');
-  return clampValue(steppedMm, lowestMm, roundToGrid(maxMm, format, 'down'));
+  const startMm = roundToGrid(valueMm, format, direction === 1 ? 'down' : 'up');
+  const steppedMm = startMm + direction * getGridStepMm(format);
+  return clampValue(
+    steppedMm,
+    roundToGrid(minMm, format, 'up'),
+    roundToGrid(maxMm, format, 'down'),
+  );
 }
 
-/** Replaces a trailing fraction or inch mark, so that `7 1/2"` and the 3/4 key give `7 3/4`. */
-function appendFraction(text: string, fraction: string): string {
-  const wholePart = text.replace(/(?:\d+\/\d*)?"?\s*$/, '').trimEnd();
+/** Wherever the caret is, `7 1/2"` and the 3/4 key give `7 3/4`. */
+function replaceFraction(text: string, fraction: string): string {
+  const wholePart = text.replace(TRAILING_FRACTION, '').trimEnd();
   return wholePart === '' ? fraction : `${wholePart} ${fraction}`;
 }
 

@@ -1,4 +1,4 @@
-const FRACTION_START = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?=[/⁄])/g;
+const FRACTION_START = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?=[/⁄∕])/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 const UNIT_WORDS: [pattern: RegExp, symbol: string][] = [
@@ -8,6 +8,13 @@ const UNIT_WORDS: [pattern: RegExp, symbol: string][] = [
   [/centimet(?:re|er)s?\.?|cm\./g, 'cm'],
   [/met(?:re|er)s?\.?|m\./g, 'm'],
 ];
+
+const SCRIPT_FRACTION_PARTS = /[⁰¹²³⁴-⁹]+(?=[/⁄∕])|[/⁄∕][₀-₉]+/g;
+
+/** True for a superscript or subscript outside a fraction, which would turn `105²` into 1052. */
+export function hasStraySuperscript(text: string): boolean {
+  return /[⁰¹²³⁴-⁹₀-₉]/.test(text.replace(SCRIPT_FRACTION_PARTS, ''));
+}
 
 /**
  * Reduces typed or pasted text to ASCII digits, `. , / -`, single spaces and the unit symbols
