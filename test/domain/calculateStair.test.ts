@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { formatLength } from '@/domain/length/formatLength';
 import { calculateStair } from '@/domain/stair/calculateStair';
+import { DEFAULT_MATERIALS } from '@/domain/stair/materials';
 import { DEFAULT_SITE_CONDITIONS } from '@/domain/stair/siteConditions';
 import stairCases from '../data/stair-cases.json';
 import { stairArbitrary } from '../support/arbitraries';
@@ -58,9 +59,11 @@ test('the thickest tread leaves a positive first riser cut on the lowest riser',
   expect([stair.riserMm, stair.firstRiserCutMm]).toEqual([75, 5]);
 });
 
-test('default site conditions change no result', () => {
+test('default site conditions and materials change no result', () => {
   const { input } = stairCases[0];
-  expect(calculateStair({ ...input, ...DEFAULT_SITE_CONDITIONS })).toEqual(calculateStair(input));
+  expect(calculateStair({ ...input, ...DEFAULT_SITE_CONDITIONS, ...DEFAULT_MATERIALS })).toEqual(
+    calculateStair(input),
+  );
 });
 
 test('the minimum opening gives exactly the code headroom', () => {

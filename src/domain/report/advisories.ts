@@ -1,15 +1,13 @@
-import { BUILDING_CODES } from '../codes/buildingCodes';
-import { getFailingRules } from '../codes/checks';
 import { fillLengths } from '../length/fillLengths';
-import { formatLength, formatMaximum, formatMinimum } from '../length/formatLength';
+import { formatInput } from '../length/formatInput';
+import { formatLength, formatMinimum } from '../length/formatLength';
 import { MM_PER_FOOT, type LengthFormat } from '../length/units';
-import { getRunShortfallMm, hasStringer, isLandingRequired } from '../stair/stairQueries';
+import { hasNotch, isLandingRequired } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { isAbove, isBelow } from '../tolerance';
-import { listRuleLabels } from './describeCheck';
-import { describeRunFit, describeSiteConditions } from './siteReport';
+import { formatThroat } from './stairLengths';
 
-export type AdvisoryKind = 'failure' | 'warning' | 'information' | 'handrail' | 'guard';
+export type AdvisoryKind = 'pass' | 'failure' | 'warning' | 'information' | 'handrail' | 'guard';
 
 /** A titled notice, worded once for the screens and the PDF. */
 export interface Advisory {
@@ -27,20 +25,9 @@ export const NO_STRINGER_ADVISORY: Advisory = {
   text: 'This rise is a single step up to the upper floor, so there is no stringer to mark or cut.',
 };
 
-export function getFailureAdvisory(stair: Stair): Advisory | null {
-  const failingRules = getFailingRules(stair.checks);
-  if (failingRules.length === 0) return null;
-  return {
-    kind: 'failure',
-    title: `Fails ${BUILDING_CODES[stair.input.codeId].name}`,
-    text: `Fix the ${listRuleLabels(failingRules)} before you cut.`,
-  };
-}
-
-/** Lists what the user should know before cutting, other than failed checks. */
+/** Lists what the user should know before cutting, other than the verdict. */
 export function listWarnings(stair: Stair, format: LengthFormat): Advisory[] {
-  const code = BUILDING_CODES[stair.input.codeId];
-  const runFit = describeRunFit(stair, format);
+  const { code } = stair;
   const warnings: Advisory[] = [];
 
   if (isLandingRequired(stair)) {
@@ -50,21 +37,18 @@ export function listWarnings(stair: Stair, format: LengthFormat): Advisory[] {
       text: `It is more than ${code.name} allows in one flight. Split the rise and lay out each flight as its own project.`,
     });
   }
-  if (hasStringer(stair) && isBelow(stair.throatMm, code.throatMinMm)) {
+  if (hasNotch(stair) && isBelow(stair.throatMm, code.throatMinMm)) {
     warnings.push({
       kind: 'warning',
       title: 'Thin throat',
-      text: `The notches leave ${formatMaximum(stair.throatMm, format)} of wood, and ${formatMinimum(code.throatMinMm, format)} is the usual minimum. Use a lower riser or a shorter going, or reinforce the stringers.`,
+      text: `The notches leave ${formatThroat(stair, format)} of wood, and ${formatMinimum(code.throatMinMm, format)} is the usual minimum. Use a lower riser or a shorter going, or reinforce the stringers.`,
     });
-  }
-  if (runFit !== null && getRunShortfallMm(stair) !== null) {
-    warnings.push({ kind: 'warning', title: "It doesn't fit", text: runFit });
   }
   return warnings;
 }
 
 export function listReminderAdvisories(stair: Stair, format: LengthFormat): Advisory[] {
-  const { handrail, guard, landing } = BUILDING_CODES[stair.input.codeId];
+  const { handrail, guard, landing } = stair.code;
   const advisories: Advisory[] = [];
 
   if (stair.reminders.includes('handrail')) {
@@ -85,7 +69,7 @@ export function listReminderAdvisories(stair: Stair, format: LengthFormat): Advi
   advisories.push({
     kind: 'information',
     title: 'Room at both ends',
-    text: `Keep a clear, level landing ${formatMinimum(stair.landingDepthMm, format)} deep at the top and the bottom. See ${landing.clause}.`,
+    text: `Keep a clear, level landing ${formatInput(stair.landingDepthMm, format, 'up')} deep at the top and the bottom. See ${landing.clause}.`,
   });
   return advisories;
 }
@@ -99,17 +83,12 @@ export function listLumberAdvisories(stair: Stair, format: LengthFormat): Adviso
       text: `Cut stringers should not span more than ${formatLength(MAX_UNSUPPORTED_RUN_MM, format)} of run without posts or a wall under them.`,
     });
   }
-  if (format.units === 'metric' && hasStringer(stair)) {
+  if (format.units === 'metric' && stair.minBoardWidthMm !== null) {
     advisories.push({
       kind: 'information',
-      title: 'Check your board width',
-      text: 'This layout is for a cut string of 38 mm × 286 mm. A narrower board loses throat, millimetre for millimetre.',
+      title: 'Other timber',
+      text: `The narrowest board that works for these notches is ${formatMinimum(stair.minBoardWidthMm, format)} wide.`,
     });
   }
   return advisories;
-}
-
-export function getSiteAdvisory(stair: Stair, format: LengthFormat): Advisory | null {
-  const text = describeSiteConditions(stair.input, format);
-  return text === null ? null : { kind: 'information', title: 'Site conditions', text };
 }

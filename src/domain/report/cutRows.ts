@@ -1,4 +1,5 @@
 import type { HelpKey } from '../help/help';
+import { formatInput } from '../length/formatInput';
 import {
   formatAngle,
   formatCount,
@@ -8,12 +9,14 @@ import {
   formatMinimum,
 } from '../length/formatLength';
 import type { LengthFormat } from '../length/units';
-import { getRunShortfallMm, hasStringer } from '../stair/stairQueries';
-import { getPlumbCutBottomMm } from '../stair/stringerLayout';
+import { roundStairLength } from '../stair/roundStairLength';
+import { getRunShortfallMm, hasNotch, hasStringer, isTopSeatAdjusted } from '../stair/stairQueries';
+import { getFootCutLengthMm, getHeaderX, getPlumbCutBottomMm } from '../stair/stringerLayout';
 import type { Stair } from '../stair/types';
 import { isBelow } from '../tolerance';
+import { formatStairLength, formatThroat } from './stairLengths';
 
-/** One labelled figure. The screens and the PDF tables render the same rows. */
+/** One labelled figure. The screens, the PDF tables and shared text render the same rows. */
 export interface CutRow {
   helpKey: HelpKey;
   label: string;
@@ -32,92 +35,142 @@ const ROW_LABELS = {
   totalRun: 'Total run',
   firstRiserCut: 'First riser cut',
   topDrop: 'Top seat',
+  topSeatLength: 'Top seat length',
+  subfloorTopDrop: 'Top seat',
+  subfloorRise: 'Subfloor rise',
   backing: 'Backing down to',
   throat: 'Throat',
   pitch: 'Pitch',
-  stepCount: 'Steps',
+  stepCount: 'Treads',
   tongue: 'Tongue',
   blade: 'Blade',
+  minOpening: 'Minimum opening',
+  spareRun: 'Spare run',
+  heel: 'Pad starts',
+  firstNosing: 'First nosing',
+  landingEnd: 'Landing ends',
 } satisfies Partial<Record<HelpKey, string>>;
 
-type RowKey = keyof typeof ROW_LABELS;
-type RowTexts = Partial<Record<RowKey, [value: string, detail?: string | null]>>;
+export type RowKey = keyof typeof ROW_LABELS;
 
-/** Rows that `stair` has no value for hold `NO_VALUE`: all of them if it is null. */
-export function getCutRows(stair: Stair | null, format: LengthFormat): Record<RowKey, CutRow> {
-  const texts = stair ? formatRowTexts(stair, format) : {};
-  const rows = {} as Record<RowKey, CutRow>;
-  for (const key of Object.keys(ROW_LABELS) as RowKey[]) {
-    const [value, detail] = texts[key] ?? [NO_VALUE];
-    rows[key] = createRow(key, ROW_LABELS[key], value, detail);
-  }
-  return rows;
+/** The value and the detail, or null where the stair has no such figure. */
+type RowText = [value: string, detail?: string | null] | null;
+
+/** The numbers that a builder cuts and hangs from, after the four on top of the cut sheet. */
+export const CUT_LIST_KEYS: RowKey[] = [
+  'totalRise',
+  'totalRun',
+  'firstRiserCut',
+  'topSeatLength',
+  'topDrop',
+  'subfloorTopDrop',
+  'backing',
+  'subfloorRise',
+  'throat',
+  'pitch',
+];
+
+export const MAIN_FIGURE_KEYS: RowKey[] = ['riser', 'going', 'riserCount', 'stringerLength'];
+
+/** Measured from the header face. */
+export const LANDING_KEYS: RowKey[] = ['heel', 'firstNosing', 'landingEnd'];
+
+/** The value is `NO_VALUE` if `stair` is null or has no such figure. */
+export function getCutRow(stair: Stair | null, key: RowKey, format: LengthFormat): CutRow {
+  const [value, detail = null] = (stair && formatRowText(stair, key, format)) ?? [NO_VALUE];
+  return { helpKey: key, label: ROW_LABELS[key], value, detail };
 }
 
-function formatRowTexts(stair: Stair, format: LengthFormat): RowTexts {
-  const { totalRiseMm, goingMm, treadThicknessMm } = stair.input;
-  const toText = (valueMm: number) => formatLength(valueMm, format);
-  const riserTexts: RowTexts = {
-    totalRise: [toText(totalRiseMm), formatFeetAndInches(totalRiseMm, format)],
-    riser: [toText(stair.riserMm)],
-    riserCount: [String(stair.riserCount), formatCount(stair.treadCount, 'tread')],
-  };
-  if (!hasStringer(stair)) return riserTexts;
-  return {
-    ...riserTexts,
-    going: [toText(goingMm)],
-    stringerLength: [toText(stair.stringerLengthMm), 'board, with waste'],
-    totalRun: [toText(stair.totalRunMm), formatFeetAndInches(stair.totalRunMm, format)],
-    firstRiserCut: [toText(stair.firstRiserCutMm), `for ${toText(treadThicknessMm)} treads`],
-    topDrop: [toText(stair.topDropMm), 'below finished floor'],
-    backing: [toText(totalRiseMm - getPlumbCutBottomMm(stair)), 'below finished floor'],
-    throat: [toText(stair.throatMm)],
-    pitch: [formatAngle(stair.pitchDeg)],
-    stepCount: [String(stair.treadCount)],
-    tongue: [toText(stair.riserMm)],
-    blade: [toText(goingMm)],
-  };
+/** Leaves out the figures that `stair` lacks. */
+export function listCutRows(stair: Stair, keys: RowKey[], format: LengthFormat): CutRow[] {
+  return keys.map((key) => getCutRow(stair, key, format)).filter((row) => row.value !== NO_VALUE);
 }
 
-/** Returns the rows that exist only because a site condition is set. */
-export function listSiteRows(stair: Stair, format: LengthFormat): CutRow[] {
-  const { lowerFlooringMm, upperFlooringMm } = stair.input;
-  const rows: CutRow[] = [];
-
-  if (lowerFlooringMm > 0 || upperFlooringMm > 0) {
-    const value = formatLength(stair.subfloorRiseMm, format);
-    rows.push(createRow('subfloorRise', 'Subfloor rise', value, 'before flooring'));
+function formatRowText(stair: Stair, key: RowKey, format: LengthFormat): RowText {
+  const { totalRiseMm, lowerFlooringMm, upperFlooringMm } = stair.input;
+  const toText = (valueMm: number) => formatStairLength(stair, valueMm, format);
+  switch (key) {
+    case 'totalRise':
+      return [toText(totalRiseMm), formatStairFeet(stair, totalRiseMm, format)];
+    case 'riser':
+      return [toText(stair.riserMm)];
+    case 'riserCount':
+      return [String(stair.riserCount), formatCount(stair.treadCount, 'tread')];
+    case 'subfloorRise':
+      return lowerFlooringMm + upperFlooringMm > 0
+        ? [toText(stair.subfloorRiseMm), 'before flooring']
+        : null;
+    case 'minOpening':
+      return stair.minOpeningLengthMm === null
+        ? null
+        : [formatMinimum(stair.minOpeningLengthMm, format), 'from the header'];
+    case 'spareRun':
+      return stair.spareRunMm === null || getRunShortfallMm(stair) !== null
+        ? null
+        : [formatMaximum(stair.spareRunMm, format), 'landing not counted'];
+    case 'firstNosing':
+      return [toText(stair.footprintLengthMm)];
+    case 'landingEnd':
+      return [
+        formatLength(stair.footprintLengthMm + stair.landingDepthMm, format),
+        `${formatInput(stair.landingDepthMm, format, 'up')} deep`,
+      ];
+    default:
+      return hasStringer(stair) ? formatStringerRowText(stair, key, format) : null;
   }
-  if (upperFlooringMm > 0 && hasStringer(stair)) {
-    const value = formatLength(Math.abs(stair.subfloorTopDropMm), format);
-    const side = isBelow(stair.subfloorTopDropMm, 0) ? 'above' : 'below';
-    rows.push(createRow('subfloorTopDrop', 'Top seat', value, `${side} subfloor`));
-  }
-  if (stair.minOpeningLengthMm !== null) {
-    const value = formatMinimum(stair.minOpeningLengthMm, format);
-    rows.push(createRow('minOpening', 'Minimum opening', value, 'from the header'));
-  }
-  if (stair.spareRunMm !== null) {
-    const shortfallMm = getRunShortfallMm(stair);
-    const label = shortfallMm === null ? 'Spare run' : 'Too long by';
-    const value =
-      shortfallMm === null
-        ? formatMaximum(stair.spareRunMm, format)
-        : formatMinimum(shortfallMm, format);
-    rows.push(createRow('spareRun', label, value, 'landing not counted'));
-  }
-  return rows;
 }
 
-export function describeRisers(stair: Stair, format: LengthFormat): string {
-  return `${formatCount(stair.riserCount, 'riser')} at ${formatLength(stair.riserMm, format)}`;
+function formatStringerRowText(stair: Stair, key: RowKey, format: LengthFormat): RowText {
+  const { totalRiseMm, goingMm, upperFlooringMm } = stair.input;
+  const toText = (valueMm: number) => formatStairLength(stair, valueMm, format);
+  switch (key) {
+    case 'tongue':
+      return [toText(stair.riserMm)];
+    case 'going':
+    case 'blade':
+      return [toText(goingMm)];
+    case 'stringerLength':
+      return [toText(stair.stringerLengthMm), 'board, with waste'];
+    case 'totalRun':
+      return [toText(stair.totalRunMm), formatStairFeet(stair, stair.totalRunMm, format)];
+    case 'firstRiserCut':
+      return [toText(stair.firstRiserCutMm), describeFirstRiserCut(stair, format)];
+    case 'topDrop':
+      return [toText(stair.topDropMm), 'below finished floor'];
+    case 'topSeatLength':
+      return isTopSeatAdjusted(stair) ? [toText(stair.topSeatLengthMm), 'for the overhang'] : null;
+    case 'subfloorTopDrop': {
+      const side = isBelow(stair.subfloorTopDropMm, 0) ? 'above' : 'below';
+      return upperFlooringMm > 0
+        ? [toText(Math.abs(stair.subfloorTopDropMm)), `${side} subfloor`]
+        : null;
+    }
+    case 'backing':
+      return [toText(totalRiseMm - getPlumbCutBottomMm(stair)), 'below finished floor'];
+    case 'throat':
+      return hasNotch(stair) ? [formatThroat(stair, format)] : null;
+    case 'pitch':
+      return [formatAngle(stair.pitchDeg)];
+    case 'stepCount':
+      return [String(stair.treadCount), formatCount(stair.riserCount, 'riser')];
+    case 'heel':
+      return [toText(getHeaderX(stair) - getFootCutLengthMm(stair)), 'at the heel'];
+    default:
+      return null;
+  }
 }
 
-function createRow(
-  helpKey: HelpKey,
-  label: string,
-  value: string,
-  detail: string | null = null,
-): CutRow {
-  return { helpKey, label, value, detail };
+/** Names everything that makes the cut differ from a riser, so that nobody "corrects" it. */
+function describeFirstRiserCut({ input }: Stair, format: LengthFormat): string {
+  const treads = `for ${formatInput(input.treadThicknessMm, format)} treads`;
+  return input.lowerFlooringMm > 0
+    ? `${treads} and ${formatInput(input.lowerFlooringMm, format)} flooring`
+    : treads;
+}
+
+function formatStairFeet(stair: Stair, valueMm: number, format: LengthFormat): string | null {
+  return formatFeetAndInches(roundStairLength(stair, valueMm, format), {
+    ...format,
+    fractionDenominator: 16,
+  });
 }

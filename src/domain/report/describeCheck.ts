@@ -1,13 +1,15 @@
-import { BUILDING_CODES, type CheckRule } from '../codes/buildingCodes';
-import type { Check, CheckStatus } from '../codes/checks';
+import type { CheckRule } from '../codes/buildingCodes';
+import { isWithinLimits, type Check, type CheckStatus } from '../codes/checks';
 import { fillLengths } from '../length/fillLengths';
-import { formatLength } from '../length/formatLength';
-import { getGridStepMm, MM_PER_INCH, type LengthFormat } from '../length/units';
-import { isHeadroomFromOpening } from '../stair/stairQueries';
+import { formatRounded, roundInput } from '../length/formatInput';
+import { formatMaximum } from '../length/formatLength';
+import { MM_PER_INCH, roundToGrid, type LengthFormat } from '../length/units';
+import { roundStairLength } from '../stair/roundStairLength';
+import { findCheck, isHeadroomFromOpening } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
-import { isInRange, roundToInteger } from '../tolerance';
+import { roundToInteger, type Rounding } from '../tolerance';
 
-const RULE_LABELS: Record<CheckRule, string> = {
+export const RULE_LABELS: Record<CheckRule, string> = {
   riser: 'Riser',
   going: 'Going',
   twoRPlusT: '2R+T',
@@ -30,33 +32,42 @@ export interface CheckRow {
   /** Null when the stair has no such value. */
   value: string | null;
   limit: string;
+  /** The clause number, or the source of a local limit. */
   clause: string | null;
+  isLocal: boolean;
   note: string | null;
 }
 
-/** A display resolution: values are shown as a whole number of `step`s. */
-interface Resolution {
-  step: number;
-  formatSteps: (stepCount: number) => string;
+/** The value and the limits of a check as they are displayed. */
+interface RoundedCheck extends Pick<Check, 'value' | 'min' | 'max'> {
+  formatNumber: (rounded: number) => string;
 }
 
 const MAX_DECIMAL_DIGITS = 8;
 
 export function describeCheck(stair: Stair, check: Check, format: LengthFormat): CheckRow {
-  const { rule, status } = check;
-  const limit = BUILDING_CODES[stair.input.codeId].limits[rule];
-  const { step, formatSteps } = selectResolution(check, format);
-  const { value, min, max } = countSteps(check, step);
+  const { rule, status, source } = check;
+  const rounded = roundCheck(stair, check, format);
   const isAtOpening = rule === 'headroom' && isHeadroomFromOpening(stair);
+  const notes = [rule === 'headroom' && describeUnknownFloor(stair), source?.note].filter(Boolean);
   return {
     rule,
     label: isAtOpening ? 'Headroom at the opening' : RULE_LABELS[rule],
     status,
-    value: value === null ? null : formatSteps(value),
-    limit: formatLimit(min, max, formatSteps),
-    clause: limit?.clause ?? null,
-    note: limit?.note ? fillLengths(limit.note, format) : null,
+    value: rounded.value === null ? null : rounded.formatNumber(rounded.value),
+    limit: formatLimit(stair, rule, rounded, format),
+    clause: source?.clause ?? null,
+    isLocal: source?.isLocal ?? false,
+    note: notes.length > 0 ? fillLengths(notes.join(' '), format) : null,
   };
+}
+
+/** Returns the headroom as its check shows it, or null if it is unknown. */
+export function formatHeadroom(stair: Stair, format: LengthFormat): string | null {
+  const check = findCheck(stair, 'headroom');
+  const value = check && describeCheck(stair, check, format).value;
+  const isUpperBound = isHeadroomFromOpening(stair) && stair.input.upperFloorThicknessMm === null;
+  return value ? `${isUpperBound ? 'at most ' : ''}${value}` : null;
 }
 
 /** Lists rule labels in running text: `riser, going and 2R+T`. */
@@ -67,51 +78,78 @@ export function listRuleLabels(rules: CheckRule[]): string {
   return labels.join(', ').replace(/, ([^,]+)$/, ' and $1');
 }
 
+function describeUnknownFloor(stair: Stair): string | null {
+  const { openingLengthMm, upperFloorThicknessMm } = stair.input;
+  if (openingLengthMm === null || upperFloorThicknessMm !== null) return null;
+  return isHeadroomFromOpening(stair)
+    ? 'It is at most this: the upper floor thickness is not counted yet.'
+    : 'Add the upper floor thickness to check the opening.';
+}
+
 /** Adds decimal digits while the rounded value and limits would contradict the status. */
-function selectResolution(check: Check, format: LengthFormat): Resolution {
-  if (check.rule === 'flightRiserCount') return { step: 1, formatSteps: String };
+function roundCheck(stair: Stair, check: Check, format: LengthFormat): RoundedCheck {
+  const { rule, status } = check;
+  if (rule === 'flightRiserCount') return { ...check, formatNumber: String };
 
-  let resolution =
-    check.rule === 'pitch' ? createDecimalResolution(1, '°', 1) : createGridResolution(format);
+  let rounded =
+    rule === 'pitch' ? roundToDecimals(check, 1, format) : roundLengths(stair, check, format);
   for (let digits = 2; digits <= MAX_DECIMAL_DIGITS; digits += 1) {
-    const { value, min, max } = countSteps(check, resolution.step);
-    if (value === null || isInRange(value, min, max) === (check.status !== 'fail')) break;
-    if (check.rule === 'pitch') resolution = createDecimalResolution(1, '°', digits);
-    else if (format.units === 'metric') resolution = createDecimalResolution(1, ' mm', digits);
-    else resolution = createDecimalResolution(MM_PER_INCH, '"', digits);
+    const { value, min, max } = rounded;
+    if (value === null || isWithinLimits(rule, value, min, max) === (status !== 'fail')) break;
+    rounded = roundToDecimals(check, digits, format);
   }
-  return resolution;
+  return rounded;
 }
 
-function createGridResolution(format: LengthFormat): Resolution {
-  const step = getGridStepMm(format);
-  return { step, formatSteps: (stepCount) => formatLength(stepCount * step, format) };
-}
-
-function createDecimalResolution(unitSize: number, suffix: string, digits: number): Resolution {
-  const stepsPerUnit = 10 ** digits;
+/** Rounds each limit toward the allowed side. */
+function roundLengths(
+  stair: Stair,
+  { rule, value, min, max }: Check,
+  format: LengthFormat,
+): RoundedCheck {
+  function roundValue(valueMm: number) {
+    if (rule !== 'headroom') return roundStairLength(stair, valueMm, format);
+    return (isHeadroomFromOpening(stair) ? roundToGrid : roundInput)(valueMm, format, 'down');
+  }
   return {
-    step: unitSize / stepsPerUnit,
-    formatSteps: (stepCount) => `${stepCount / stepsPerUnit}${suffix}`,
+    value: value === null ? null : roundValue(value),
+    min: min === null ? null : roundInput(min, format, 'up'),
+    max: max === null ? null : roundInput(max, format, 'down'),
+    formatNumber: (roundedMm) => formatRounded(roundedMm, format),
   };
 }
 
-/** Rounds the value to the nearest step, and each limit toward the allowed side. */
-function countSteps({ value, min, max }: Check, step: number) {
+/** The results are in display units: degrees, inches or millimetres. */
+function roundToDecimals(
+  { rule, value, min, max }: Check,
+  digits: number,
+  format: LengthFormat,
+): RoundedCheck {
+  const isInches = rule !== 'pitch' && format.units === 'imperial';
+  const lengthSuffix = isInches ? '"' : ' mm';
+  const roundNumber = (number: number | null, rounding: Rounding) =>
+    number === null
+      ? null
+      : roundToInteger((number / (isInches ? MM_PER_INCH : 1)) * 10 ** digits, rounding) /
+        10 ** digits;
   return {
-    value: value === null ? null : roundToInteger(value / step, 'nearest'),
-    min: min === null ? null : roundToInteger(min / step, 'up'),
-    max: max === null ? null : roundToInteger(max / step, 'down'),
+    value: roundNumber(value, rule === 'headroom' ? 'down' : 'nearest'),
+    min: roundNumber(min, 'up'),
+    max: roundNumber(max, 'down'),
+    formatNumber: (number) => `${number}${rule === 'pitch' ? '°' : lengthSuffix}`,
   };
 }
 
 function formatLimit(
-  min: number | null,
-  max: number | null,
-  formatSteps: Resolution['formatSteps'],
+  { code }: Stair,
+  rule: CheckRule,
+  { min, max, formatNumber }: RoundedCheck,
+  format: LengthFormat,
 ): string {
-  if (min !== null && max !== null) return `${formatSteps(min)} to ${formatSteps(max)}`;
-  if (min !== null) return `min ${formatSteps(min)}`;
-  if (max !== null) return `max ${formatSteps(max)}`;
-  return 'No limit in this code';
+  if (min !== null && max !== null) return `${formatNumber(min)} to ${formatNumber(max)}`;
+  if (min !== null) return `min ${formatNumber(min)}`;
+  if (max !== null) return `${rule === 'riserGap' ? 'under' : 'max'} ${formatNumber(max)}`;
+  return rule === 'riserGap' && code.openRisers
+    ? `No limit up to a rise of ${formatMaximum(code.openRisers.aboveRiseMm, format)}`
+    : 'No limit in this code';
 }

@@ -1,6 +1,6 @@
 import type { CheckRule } from '../codes/buildingCodes';
 import type { Check } from '../codes/checks';
-import { isAbove, isBelow } from '../tolerance';
+import { isAbove, isBelow, isEqual } from '../tolerance';
 import { countFewestRisers } from './countRisers';
 import type { Stair } from './types';
 
@@ -11,6 +11,11 @@ export function hasStringer(stair: Stair): boolean {
 /** A stringer with one seat has no notch, and so no throat. */
 export function hasNotch(stair: Stair): boolean {
   return stair.treadCount > 1;
+}
+
+/** True when an existing overhang makes the top seat differ from the going. */
+export function isTopSeatAdjusted(stair: Stair): boolean {
+  return !isEqual(stair.topSeatLengthMm, stair.input.goingMm);
 }
 
 export function findCheck(stair: Stair, rule: CheckRule): Check | undefined {
@@ -47,8 +52,4 @@ export function isHeadroomFromOpening({ openingHeadroomMm, input }: Stair): bool
 
 export function isOpeningTooShort({ openingHeadroomMm, code }: Stair): boolean {
   return openingHeadroomMm !== null && isBelow(openingHeadroomMm, code.limits.headroom.min);
-}
-
-export function isStockExceeded(stair: Stair): boolean {
-  return hasStringer(stair) && stair.stockLengthFt === null;
 }
