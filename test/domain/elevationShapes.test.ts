@@ -43,3 +43,18 @@ test('the elevation draws each riser board and tread, and the landing nosing', (
     [18.25, 21.5, 20, 22.5],
   ]);
 });
+
+test('the elevation draws each tread board and filler strip', () => {
+  const materials = {
+    codeId: 'IBC2021',
+    riserCount: 3,
+    riserStyle: 'fillerStrips',
+    treadBoardWidthMm: 139.7,
+    treadBoardGapMm: 6.35,
+  };
+  expect(listRectangles('tread', materials).slice(0, 3)).toEqual([
+    [-0.75, 3.75, 0, 6.5],
+    [-1, 6.5, 4.5, 7.5],
+    [4.75, 6.5, 10, 7.5],
+  ]);
+});

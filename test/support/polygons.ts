@@ -50,3 +50,10 @@ export function getCorners({ center, width, height, angleDeg = 0 }) {
     };
   });
 }
+
+export function isPolylineCrossing(polyline, polygon) {
+  const segments = listEdges(polyline).slice(0, -1);
+  return segments.some((segment) =>
+    listEdges(polygon).some((edge) => areEdgesCrossing(segment, edge)),
+  );
+}

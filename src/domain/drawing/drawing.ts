@@ -1,4 +1,4 @@
-import type { Point, Size } from '../geometry';
+import type { Point, Segment, Size } from '../geometry';
 import type { HelpKey } from '../help/help';
 import type { ShapeStyle } from './paints';
 
@@ -16,6 +16,8 @@ export interface Label extends Size {
   text: string;
   center: Point;
   angleDeg: number;
+  /** The segment that the label measures. A tap on it opens the same help. */
+  line?: Segment;
   /** A `plain` label has no box. */
   tone: 'normal' | 'fail' | 'plain';
 }
@@ -31,11 +33,11 @@ export const LABEL_CORNER_RADIUS = 6;
 /** From the centre of a label down to its text baseline. */
 export const LABEL_BASELINE_OFFSET = 4;
 
-/** Labels are monospace, so their size follows from the character count. */
-const CHARACTER_WIDTH = 0.6 * LABEL_FONT_SIZE;
+/** Advance width of every monospace glyph, as a fraction of the font size. */
+export const MONO_GLYPH_WIDTH = 0.6;
 
 export function measureLabel(text: string, tone: Label['tone']): Size {
-  const textWidth = text.length * CHARACTER_WIDTH;
+  const textWidth = text.length * MONO_GLYPH_WIDTH * LABEL_FONT_SIZE;
   return tone === 'plain'
     ? { width: textWidth, height: 13 }
     : { width: textWidth + 10, height: 20 };

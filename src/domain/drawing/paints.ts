@@ -11,6 +11,7 @@ export type DrawingColor =
   | 'timber'
   | 'timberEdge'
   | 'timberWaste'
+  | 'offcut'
   | 'tread'
   | 'floor'
   | 'steel';
@@ -30,6 +31,11 @@ const SHAPE_PAINTS = {
   flooring: { fill: 'timberWaste' },
   stringer: { fill: 'timber', stroke: 'timberEdge' },
   tread: { fill: 'tread', stroke: 'tread', strokeWidth: 0.6 },
+  outlinedBoard: { fill: 'tread', stroke: 'timberEdge' },
+  offcut: { fill: 'offcut', stroke: 'mutedText', strokeWidth: 0.6 },
+  tape: { stroke: 'accent', strokeWidth: 4 },
+  uncutLine: { stroke: 'fail', strokeWidth: 1.5, isDashed: true },
+  handrail: { stroke: 'timberEdge', strokeWidth: 2.5 },
   waste: { fill: 'timberWaste', stroke: 'timberEdge' },
   pencilLine: { stroke: 'timberEdge', isDashed: true },
   guide: { stroke: 'mutedText', isDashed: true },

@@ -1,4 +1,10 @@
-import { rotatePoint, type Point, type Size } from '../geometry';
+import {
+  getDistanceToSegment,
+  MIN_TOUCH_TARGET,
+  rotatePoint,
+  type Point,
+  type Size,
+} from '../geometry';
 import type { Drawing, Label } from './drawing';
 
 /** Maps a drawing point to the screen: `screen = point * zoom + (x, y)`. */
@@ -8,8 +14,6 @@ export interface Viewport extends Point {
 
 export const INITIAL_VIEWPORT: Viewport = { zoom: 1, x: 0, y: 0 };
 export const MAX_ZOOM = 8;
-
-const MIN_TAP_TARGET = 44;
 
 // The functions marked 'worklet' run on the UI thread during a gesture.
 
@@ -48,26 +52,45 @@ export function toScreenPoint({ x, y }: Point, viewport: Viewport): Point {
 }
 
 /**
- * Returns the label nearest to a tap, among those whose target contains it. Labels keep their
- * screen size at any zoom, and each target is at least 44 pt in both directions.
+ * Returns the label nearest to a tap, if the label or its line is within half a touch target of
+ * it. Labels keep their screen size at any zoom.
  */
 export function findLabelAt(drawing: Drawing, viewport: Viewport, tap: Point): Label | null {
   let nearestLabel: Label | null = null;
   let nearestDistance = Infinity;
   for (const label of drawing.labels) {
-    const center = toScreenPoint(label.center, viewport);
-    const local = rotatePoint({ x: tap.x - center.x, y: tap.y - center.y }, -label.angleDeg);
-    const isInTarget =
-      Math.abs(local.x) <= Math.max(label.width, MIN_TAP_TARGET) / 2 &&
-      Math.abs(local.y) <= MIN_TAP_TARGET / 2;
-    const distance = Math.hypot(
-      Math.max(0, Math.abs(local.x) - label.width / 2),
-      Math.max(0, Math.abs(local.y) - label.height / 2),
+    const distance = Math.min(
+      getLabelDistance(label, viewport, tap),
+      getLineDistance(label, viewport, tap),
     );
-    if (isInTarget && distance < nearestDistance) {
+    if (distance < nearestDistance) {
       nearestLabel = label;
       nearestDistance = distance;
     }
   }
   return nearestLabel;
+}
+
+/** Infinity outside the target of the label. */
+function getLabelDistance(label: Label, viewport: Viewport, tap: Point): number {
+  const center = toScreenPoint(label.center, viewport);
+  const local = rotatePoint({ x: tap.x - center.x, y: tap.y - center.y }, -label.angleDeg);
+  const isInTarget =
+    Math.abs(local.x) <= Math.max(label.width, MIN_TOUCH_TARGET) / 2 &&
+    Math.abs(local.y) <= MIN_TOUCH_TARGET / 2;
+  if (!isInTarget) return Infinity;
+  return Math.hypot(
+    Math.max(0, Math.abs(local.x) - label.width / 2),
+    Math.max(0, Math.abs(local.y) - label.height / 2),
+  );
+}
+
+/** Infinity outside the target of the line. */
+function getLineDistance({ line }: Label, viewport: Viewport, tap: Point): number {
+  if (!line) return Infinity;
+  const distance = getDistanceToSegment(tap, [
+    toScreenPoint(line[0], viewport),
+    toScreenPoint(line[1], viewport),
+  ]);
+  return distance <= MIN_TOUCH_TARGET / 2 ? distance : Infinity;
 }

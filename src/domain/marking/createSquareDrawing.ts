@@ -1,12 +1,14 @@
+import { drawDimensions, type Dimension } from '../drawing/dimensions';
+import type { Drawing, Shape } from '../drawing/drawing';
+import { createLabelLayout } from '../drawing/labelLayout';
+import { fitProjection, getBounds } from '../drawing/projection';
 import { addOffset, getRectangleCorners, rotatePoint, type Point, type Size } from '../geometry';
-import { formatLength } from '../length/formatLength';
 import { MM_PER_INCH, type LengthFormat } from '../length/units';
+import { getCutRow, type RowKey } from '../report/cutRows';
+import { hasNotch } from '../stair/stairQueries';
 import { BOARD_WIDTH_MM } from '../stair/stock';
 import type { Stair } from '../stair/types';
-import { drawDimensions } from './dimensions';
-import type { Drawing, Shape } from './drawing';
-import { createLabelLayout } from './labelLayout';
-import { fitProjection, getBounds } from './projection';
+import { drawMarkPoints } from './boardSection';
 
 // A standard framing square: a 24 × 2 in blade and a 16 × 1 1/2 in tongue.
 const BLADE = { lengthMm: 609.6, widthMm: 50.8 };
@@ -53,37 +55,33 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
   const graduations = listGraduations(format, toBoardPoint).map((line) => line.map(projectPoint));
 
   const layout = createLabelLayout(frame);
-  layout.avoidArea(getNotch(0));
-  const toText = (valueMm: number) => formatLength(valueMm, format);
-  const dimensionShapes = drawDimensions(
-    [
-      {
-        helpKey: 'blade',
-        text: `Blade ${toText(goingMm)}`,
-        kind: 'edge',
-        start: projectPoint(bladeMark),
-        end: projectPoint(heel),
-        labelOffset: { x: -14, y: 16 },
-      },
-      {
-        helpKey: 'tongue',
-        text: `Tongue ${toText(stair.riserMm)}`,
-        kind: 'edge',
-        start: projectPoint(heel),
-        end: projectPoint(tongueMark),
-        labelOffset: { x: 18, y: 0 },
-      },
-      {
-        helpKey: 'throat',
-        text: `Throat ${toText(stair.throatMm)}`,
-        kind: 'line',
-        start: projectPoint(heel),
-        end: projectPoint(boardBottom),
-        labelOffset: { x: 12, y: 0 },
-      },
-    ],
-    layout,
-  );
+  layout.addObstacle(getNotch(0));
+  const getValue = (key: RowKey) => getCutRow(stair, key, format).value;
+  const dimensions: Dimension[] = [
+    {
+      helpKey: 'blade',
+      text: `Blade ${getValue('blade')}`,
+      kind: 'edge',
+      line: [projectPoint(bladeMark), projectPoint(heel)],
+      labelOffset: { x: -14, y: 16 },
+    },
+    {
+      helpKey: 'tongue',
+      text: `Tongue ${getValue('tongue')}`,
+      kind: 'edge',
+      line: [projectPoint(heel), projectPoint(tongueMark)],
+      labelOffset: { x: 18, y: 0 },
+    },
+  ];
+  if (hasNotch(stair)) {
+    dimensions.push({
+      helpKey: 'throat',
+      text: `Throat ${getValue('throat')}`,
+      kind: 'line',
+      line: [projectPoint(heel), projectPoint(boardBottom)],
+      labelOffset: { x: 12, y: 0 },
+    });
+  }
 
   const shapes: Shape[] = [
     { style: 'stringer', polylines: [board] },
@@ -91,14 +89,8 @@ export function createSquareDrawing(stair: Stair, format: LengthFormat, frame: S
     { style: 'pencilLine', polylines: [1, 2, 3, 4].map(getNotch) },
     { style: 'square', polylines: [square.map(projectPoint)] },
     { style: 'floorLine', polylines: graduations },
-    ...dimensionShapes,
-    {
-      style: 'markPoint',
-      polylines: [bladeMark, tongueMark].map((mark) => [
-        projectPoint(mark),
-        addOffset(projectPoint(mark), 0.01, 0),
-      ]),
-    },
+    ...drawDimensions(dimensions, layout),
+    drawMarkPoints([bladeMark, tongueMark].map(projectPoint)),
   ];
   return { ...frame, shapes, labels: layout.labels };
 }
