@@ -1,10 +1,9 @@
-import { BUILDING_CODES } from '../codes/buildingCodes';
 import { SHORT_DISCLAIMER } from '../help/disclaimer';
 import type { LengthFormat } from '../length/units';
+import { createFileName } from '../project/createFileName';
 import type { Stair } from '../stair/types';
-import { createPdfFileName } from './createPdfFileName';
-import { renderCutSheetPage } from './cutSheetPage';
-import { renderLayoutPages } from './layoutPages';
+import { stackBlocks } from './blocks';
+import { composePages, type JobDetails } from './composePages';
 import { html } from './markup';
 import {
   A4_PAPER,
@@ -23,35 +22,35 @@ export interface PdfDocument {
 /** A longer name is set in smaller type, so that it takes at most two lines in any script. */
 const MAX_LARGE_TITLE_LENGTH = 20;
 
-const dateFormat = new Intl.DateTimeFormat('en', {
-  year: 'numeric',
-  month: 'long',
-  day: 'numeric',
-});
-
 export function createPdfDocument(
-  projectName: string,
+  job: JobDetails,
   stair: Stair,
   format: LengthFormat,
   date: Date,
 ): PdfDocument {
-  const code = BUILDING_CODES[stair.input.codeId];
+  const { code } = stair;
+  const projectName = job.name;
   const paper = code.paperSize === 'a4' ? A4_PAPER : LETTER_PAPER;
+  const dateText = date.toLocaleDateString(paper.dateLocale, {
+    year: 'numeric',
+    month: 'long',
+    day: 'numeric',
+  });
   const unitsNote =
     format.units === 'metric' ? 'millimetres' : `inches to 1/${format.fractionDenominator}`;
   const titleClass = projectName.length > MAX_LARGE_TITLE_LENGTH ? 'long' : '';
-  const contents = [renderCutSheetPage(stair, format), ...renderLayoutPages(stair, format)];
+  const contents = composePages(job, stair, format, paper);
 
   const pages = contents.map(
-    ({ caption, body }, index) => html`<section class="page">
+    ({ caption, blocks }, index) => html`<section class="page">
       <header>
         <div>
           <span class="caption">${caption}</span>
           <h1 class="${titleClass}" dir="auto">${projectName}</h1>
         </div>
-        <p>${code.fullName}<br />${dateFormat.format(date)} · ${unitsNote}</p>
+        <p>${code.fullName}<br />${dateText} · ${unitsNote}</p>
       </header>
-      ${body}
+      ${stackBlocks(blocks).markup}
       <footer>
         <span>${SHORT_DISCLAIMER}</span>
         <span>Stairmark · page ${index + 1} of ${contents.length}</span>
@@ -69,5 +68,5 @@ export function createPdfDocument(
       </head>
       <body>${pages}</body>
     </html>`;
-  return { html: markup.source, fileName: createPdfFileName(projectName), paper };
+  return { html: markup.source, fileName: createFileName(projectName, 'pdf'), paper };
 }

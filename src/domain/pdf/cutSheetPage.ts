@@ -1,25 +1,38 @@
-import { BUILDING_CODES } from '../codes/buildingCodes';
 import type { CheckStatus } from '../codes/checks';
-import { createElevationDrawing } from '../drawing/createElevationDrawing';
 import type { LengthFormat } from '../length/units';
+import { listLumberAdvisories, listReminderAdvisories, type Advisory } from '../report/advisories';
 import {
-  getFailureAdvisory,
-  listLumberAdvisories,
-  listReminderAdvisories,
-  listWarnings,
-  NO_STRINGER_ADVISORY,
-} from '../report/advisories';
-import { getCutRows, listSiteRows, NO_VALUE, type CutRow } from '../report/cutRows';
+  CUT_LIST_KEYS,
+  LANDING_KEYS,
+  listCutRows,
+  NO_VALUE,
+  type CutRow,
+  type RowKey,
+} from '../report/cutRows';
 import { describeCheck, STATUS_LABELS, type CheckRow } from '../report/describeCheck';
-import { EXCEEDS_STOCK, listLumberRows, type LumberRow } from '../report/lumberList';
-import { describeSiteConditions } from '../report/siteReport';
-import { hasStringer, isStockExceeded } from '../stair/stairQueries';
+import {
+  EXCEEDS_STOCK,
+  listBuyRows,
+  listCutPartRows,
+  type BuyRow,
+  type CutPartRow,
+} from '../report/lumberList';
+import { getOverhangAdvisory, getSiteAdvisory } from '../report/siteReport';
+import { describeCodeName } from '../report/verdict';
 import type { Stair } from '../stair/types';
-import { clampValue } from '../tolerance';
-import { html, renderProse, type Markup } from './markup';
-import { renderAdvisoryText, renderBanner, renderFigures, type PageContent } from './pageParts';
-import { DRAWING_WIDTH } from './printStyles';
-import { renderSvg } from './renderSvg';
+import {
+  COLUMN_GAP_PX,
+  COLUMN_WIDTH_PX,
+  CONTENT_WIDTH_PX,
+  createColumns,
+  createSection,
+  createTable,
+  stackBlocks,
+  type Block,
+  type TableRow,
+} from './blocks';
+import { html, renderProse } from './markup';
+import { createNotes } from './pageParts';
 
 /** Drawn, because the system fonts differ in which symbols they have. */
 const STATUS_ICON_PATHS: Record<CheckStatus, string> = {
@@ -28,86 +41,99 @@ const STATUS_ICON_PATHS: Record<CheckStatus, string> = {
   na: 'M1.5 5H8.5',
 };
 
-export function renderCutSheetPage(stair: Stair, format: LengthFormat): PageContent {
-  const rows = getCutRows(stair, format);
-  const cutList = [
-    rows.totalRise,
-    rows.totalRun,
-    rows.firstRiserCut,
-    rows.topDrop,
-    rows.backing,
-    rows.throat,
-    rows.pitch,
-    ...listSiteRows(stair, format),
-  ].filter((row) => row.value !== NO_VALUE);
-  const checkRows = stair.checks.map((check) => describeCheck(stair, check, format));
-  const notes = [
-    ...listWarnings(stair, format),
-    ...listReminderAdvisories(stair, format),
-    ...listLumberAdvisories(stair, format),
+const CHECKS_WIDTH_PX = 390;
+const REMINDERS_WIDTH_PX = CONTENT_WIDTH_PX - COLUMN_GAP_PX - CHECKS_WIDTH_PX;
+
+/** The cut list beside the lumber list. The site's figures and notes fill the shorter column. */
+export function createLists(stair: Stair, format: LengthFormat): Block {
+  const createCutTable = (keys: RowKey[]) =>
+    createTable(listCutRows(stair, keys, format).map(toCutTableRow), COLUMN_WIDTH_PX - 70);
+
+  const cutBlocks = [createSection('Cut list', createCutTable(CUT_LIST_KEYS))];
+  const lumberBlocks = [
+    createSection(
+      'Lumber list · to buy',
+      createTable(listBuyRows(stair, format).map(toBuyTableRow), COLUMN_WIDTH_PX - 130),
+    ),
+    createSection(
+      'To cut',
+      createTable(listCutPartRows(stair, format).map(toPartTableRow), COLUMN_WIDTH_PX - 100),
+    ),
   ];
-  const failure = getFailureAdvisory(stair);
-  const siteSummary = describeSiteConditions(stair.input, format);
-
-  const textLineCount =
-    cutList.length +
-    checkRows.length +
-    checkRows.filter((row) => row.note).length +
-    notes.length +
-    (failure ? 2 : 0);
-  const frame = { width: DRAWING_WIDTH, height: getElevationHeight(textLineCount) };
-
-  const body = html`${renderBanner(failure)}
-    ${renderFigures([rows.riser, rows.going, rows.riserCount, rows.stringerLength])}
-    ${renderSvg(createElevationDrawing(stair, format, frame))}
-    <div class="columns">
-      <div>
-        <h2>Cut list</h2>
-        <table>${cutList.map(renderCutRow)}</table>
-      </div>
-      <div>
-        <h2>Lumber list</h2>
-        <table>${listLumberRows(stair, format).map(renderLumberRow)}</table>
-        ${isStockExceeded(stair) ? html`<p class="banner"><b>${EXCEEDS_STOCK}.</b></p>` : null}
-        ${hasStringer(stair) ? null : renderBanner(NO_STRINGER_ADVISORY)}
-        ${siteSummary && html`<h2>Site conditions</h2><p>${renderProse(siteSummary)}</p>`}
-      </div>
-    </div>
-    <h2>Code checks · ${BUILDING_CODES[stair.input.codeId].name}</h2>
-    <table>${checkRows.map(renderCheckRow)}</table>
-    <h2>Reminders</h2>
-    <div class="notes">${notes.map((note) => html`<p>${renderAdvisoryText(note)}</p>`)}</div>`;
-  return { caption: 'Stair cut sheet', body };
+  const siteBlocks = [
+    createSection(
+      'Where it lands, from the header',
+      createCutTable([...LANDING_KEYS, 'spareRun', 'minOpening']),
+    ),
+    createNotes(
+      [
+        getSiteAdvisory(stair, format),
+        getOverhangAdvisory(stair, format),
+        ...listLumberAdvisories(stair, format),
+      ],
+      COLUMN_WIDTH_PX,
+    ),
+  ];
+  for (const block of siteBlocks) {
+    const isCutColumnShorter =
+      stackBlocks(cutBlocks).heightPx <= stackBlocks(lumberBlocks).heightPx;
+    (isCutColumnShorter ? cutBlocks : lumberBlocks).push(block);
+  }
+  return createColumns([stackBlocks(cutBlocks), stackBlocks(lumberBlocks)]);
 }
 
-/** The elevation takes the height that the text leaves, so that page 1 never overflows. */
-function getElevationHeight(textLineCount: number): number {
-  const sharedHeight = 700;
-  const lineHeight = 18;
-  return clampValue(sharedHeight - textLineCount * lineHeight, 200, 380);
+/** The code checks, beside the reminders. */
+export function createChecks(stair: Stair, format: LengthFormat): Block {
+  const rows = stair.checks.map((check) => describeCheck(stair, check, format));
+  const checkNotes = rows.map(({ label, note }): Advisory | null =>
+    note === null ? null : { kind: 'information', title: label, text: note },
+  );
+  const checks = stackBlocks([
+    createTable(rows.map(toCheckTableRow), 170),
+    createNotes(checkNotes, CHECKS_WIDTH_PX),
+  ]);
+  return createColumns(
+    [
+      createSection(`Code checks · ${describeCodeName(stair.code)}`, checks),
+      createSection(
+        'Reminders',
+        createNotes(listReminderAdvisories(stair, format), REMINDERS_WIDTH_PX),
+      ),
+    ],
+    [CHECKS_WIDTH_PX, REMINDERS_WIDTH_PX],
+  );
 }
 
-function renderCutRow({ label, value, detail }: CutRow): Markup {
-  return html`<tr>
-    <td>${label} <span class="muted">${renderProse(detail ?? '')}</span></td>
-    <td>${renderProse(value)}</td>
-  </tr>`;
+function toCutTableRow({ label, value, detail }: CutRow): TableRow {
+  const note = detail === null ? '' : `(${detail})`;
+  return {
+    cells: html`<td>${label} <span class="muted">${renderProse(note)}</span></td><td class="nowrap">${renderProse(value)}</td>`,
+    wrappingText: `${label} ${note}`,
+  };
 }
 
-function renderLumberRow({ count, label, detail }: LumberRow): Markup {
-  return html`<tr>
-    <td class="nowrap">${count} ${label.toLowerCase()}</td>
-    <td>${renderProse(detail)}</td>
-  </tr>`;
+function toBuyTableRow({ count, board, use }: BuyRow): TableRow {
+  return {
+    cells: html`<td class="nowrap"><b>${count} × ${board ?? EXCEEDS_STOCK}</b></td><td>${renderProse(use)}</td>`,
+    wrappingText: use,
+  };
 }
 
-function renderCheckRow({ label, value, limit, clause, note, status }: CheckRow): Markup {
+function toPartTableRow({ count, label, detail }: CutPartRow): TableRow {
+  return {
+    cells: html`<td class="nowrap">${count} ${label.toLowerCase()}</td><td class="lines">${renderProse(detail)}</td>`,
+    wrappingText: detail,
+  };
+}
+
+function toCheckTableRow({ label, value, limit, clause, status }: CheckRow): TableRow {
   const icon = html`<svg viewBox="0 0 10 10"><path d="${STATUS_ICON_PATHS[status]}" fill="none" stroke="currentColor" stroke-width="1.8" /></svg>`;
-  return html`<tr>
-    <td class="nowrap">${label}</td>
-    <td>${renderProse(value ?? NO_VALUE)}</td>
-    <td>${renderProse(limit)}${note && html`<br /><span class="muted">${renderProse(note)}</span>`}</td>
-    <td class="nowrap">${clause}</td>
-    <td class="nowrap status ${status}">${icon} ${STATUS_LABELS[status]}</td>
-  </tr>`;
+  return {
+    cells: html`<td>${label}</td>
+      <td class="nowrap">${renderProse(value ?? NO_VALUE)}</td>
+      <td>${renderProse(limit)}</td>
+      <td class="user-text"><bdi>${clause}</bdi></td>
+      <td class="nowrap status ${status}">${icon} ${STATUS_LABELS[status]}</td>`,
+    wrappingText: `${limit} ${clause ?? ''}`,
+  };
 }

@@ -4,10 +4,12 @@ import type { Markup } from './markup';
 export interface Paper {
   widthPt: number;
   heightPt: number;
+  /** Orders the date as the countries that use this paper do. */
+  dateLocale: string;
 }
 
-export const LETTER_PAPER: Paper = { widthPt: 612, heightPt: 792 };
-export const A4_PAPER: Paper = { widthPt: 595, heightPt: 842 };
+export const LETTER_PAPER: Paper = { widthPt: 612, heightPt: 792, dateLocale: 'en-US' };
+export const A4_PAPER: Paper = { widthPt: 595, heightPt: 842, dateLocale: 'en-GB' };
 
 /** The width that drawings are laid out for. They scale to the width of the page. */
 export const DRAWING_WIDTH = 720;
@@ -25,6 +27,7 @@ export const PRINT_COLORS: DrawingColors = {
   timber: '#EFD8B8',
   timberEdge: '#6F3F17',
   timberWaste: '#DDBF98',
+  offcut: '#FBF6EE',
   tread: '#B06C34',
   floor: '#DAD8D5',
   steel: '#DDE1E3',
@@ -70,17 +73,23 @@ td:last-child { text-align: right; }
 .figures { display: flex; justify-content: space-between; margin: 8px 0 2px; }
 .figure b { display: block; font-size: 24px; line-height: 1.2; word-spacing: -0.25em; }
 .columns { display: flex; gap: 22px; }
-.columns > * { flex: 1; min-width: 0; }
-.banner { margin-top: 6px; padding: 4px 8px; border: 1px solid ${hairline}; border-radius: 4px; }
-.banner.failure { border: 2px solid ${fail}; color: ${fail}; font-size: 12px; }
-.notes { columns: 2; column-gap: 22px; font-size: 9.5px; }
-.notes p { break-inside: avoid; padding-bottom: 3px; }
-.pass { color: ${accent}; font-weight: 700; }
+.columns > * { min-width: 0; }
+.banner { margin-top: 6px; padding: 4px 8px; border: 1px solid ${hairline}; border-radius: 4px;
+  font-size: 11px; }
+.banner.failure, .banner.warning { border: 2px solid currentColor; }
+.banner.failure, p.failure { color: ${fail}; }
+p.warning, p.information { color: #141414; }
+.note { padding-top: 3px; font-size: 9.5px; }
+.lines, .user-text { white-space: pre-line; }
+.user-text { overflow-wrap: anywhere; }
+p.user-text { padding-top: 4px; }
+td.heading { font-size: 8.5px; white-space: nowrap; color: ${mutedText}; }
+td.heading + td.heading { padding-left: 4px; }
+.pass { color: ${accent}; }
+.status.pass { font-weight: 700; }
 .fail { color: ${fail}; font-weight: 700; text-decoration: underline; }
 .na { color: ${mutedText}; }
 .status svg { display: inline; width: 10px; height: 10px; vertical-align: -1px; }
-ol { padding-left: 16px; }
-li { padding-bottom: 2px; }
 footer { display: flex; justify-content: space-between; gap: 24px; margin-top: 10px; padding-top: 5px;
   border-top: 1px solid ${hairline}; font-size: 8.5px; color: ${mutedText}; }
 footer span:last-child { flex: none; }
