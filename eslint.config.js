@@ -5,11 +5,39 @@ const { readdirSync } = require('node:fs');
 /** Each layer imports only from itself and from the layers before it. */
 const LAYERS = ['domain', 'lib', 'services', 'store', 'components', 'features', 'navigation'];
 
-const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(index + 1).map((laterLayer) => `./src/${laterLayer}`),
-  message: `Imports follow the layer order: ${LAYERS.toReversed().join(' → ')}.`,
-}));
+const DOMAIN_LAYERS = [
+  'length',
+  'help',
+  'codes',
+  'stair',
+  'project',
+  'formats',
+  'backup',
+  'input',
+  'report',
+  'fixes',
+  'drawing',
+  'marking',
+  'pdf',
+];
+
+function createLayerZones(directory, layers) {
+  return layers.slice(0, -1).map((layer, index) => ({
+    target: `${directory}/${layer}`,
+    from: layers.slice(index + 1).map((laterLayer) => `${directory}/${laterLayer}`),
+    message: `Imports follow the layer order: ${layers.toReversed().join(' → ')}.`,
+  }));
+}
+
+const layerZones = [
+  ...createLayerZones('./src', LAYERS),
+  ...createLayerZones('./src/domain', DOMAIN_LAYERS),
+  {
+    target: './src/domain/*.ts',
+    from: DOMAIN_LAYERS.map((layer) => `./src/domain/${layer}`),
+    message: 'The files at the root of the domain lie below all of its directories.',
+  },
+];
 
 const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
   target: `./src/features/${feature}`,

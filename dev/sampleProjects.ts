@@ -2,15 +2,24 @@ import type { CodeId } from '@/domain/codes/buildingCodes';
 import { MM_PER_INCH, type Units } from '@/domain/length/units';
 import { LENGTH_FIELD_IDS, type LengthFieldId } from '@/domain/project/lengthFields';
 import { createProject, type Project } from '@/domain/project/project';
-import { setFieldValue } from '@/domain/project/projectEdits';
+import { chooseRiserCount, setFieldValue } from '@/domain/project/projectEdits';
+
+const CHOICE_KEYS = [
+  'topMount',
+  'riserStyle',
+  'maxStringerSpacingMm',
+  'siteAddress',
+  'notes',
+] as const;
 
 export interface SampleDefinition
   extends
     Partial<Record<LengthFieldId, number>>,
-    Partial<Pick<Project, 'topMount' | 'maxStringerSpacingMm'>> {
+    Partial<Pick<Project, (typeof CHOICE_KEYS)[number]>> {
   name: string;
   codeId?: CodeId;
   units?: Units;
+  riserCount?: number;
   ageDays?: number;
 }
 
@@ -30,9 +39,8 @@ export function createSampleProject(definition: SampleDefinition): Project {
     const valueMm = definition[fieldId];
     if (valueMm !== undefined) project = setFieldValue(project, fieldId, valueMm);
   }
-  const { topMount = project.topMount, maxStringerSpacingMm = project.maxStringerSpacingMm } =
-    definition;
-  return { ...project, topMount, maxStringerSpacingMm };
+  for (const key of CHOICE_KEYS) project = { ...project, [key]: definition[key] ?? project[key] };
+  return definition.riserCount ? chooseRiserCount(project, definition.riserCount) : project;
 }
 
 export const SAMPLE_PROJECTS = [
@@ -44,8 +52,12 @@ export const SAMPLE_PROJECTS = [
   createSampleProject({
     name: 'Back deck',
     ageDays: 1,
-    totalRiseMm: 34.5 * MM_PER_INCH,
-    topMount: 'flush',
+    totalRiseMm: 58.75 * MM_PER_INCH,
+    widthMm: 48 * MM_PER_INCH,
+    treadBoardWidthMm: 139.7,
+    treadBoardGapMm: 6.35,
+    upperOverhangMm: MM_PER_INCH,
+    riserStyle: 'fillerStrips',
     maxStringerSpacingMm: 304.8,
   }),
   createSampleProject({

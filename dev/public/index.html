@@ -12,7 +12,7 @@
             /* A phone has no scroll anchoring, which would hide a field that the app fails to follow. */
       * { scrollbar-width: none; overflow-anchor: none; }
             /* A phone draws no focus ring around a text input or a modal. */
-            input, [tabindex='-1'] { outline: none; }
+            input, textarea, [tabindex='-1'] { outline: none; }
             #preview-tools { display: none; }
 
             /* A desktop window shows the app at phone width. The transform confines fixed overlays. */
@@ -43,6 +43,10 @@
         <button value="cancel">Cancel</button>
         <button value="delete">Delete</button>
       </form>
+    </dialog>
+    <dialog id="shared-text" aria-label="Shared text">
+      <pre style="font: inherit; text-align: left; white-space: pre-wrap"></pre>
+      <form method="dialog"><button>Close</button></form>
     </dialog>
   </body>
 </html>

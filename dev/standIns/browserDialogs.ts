@@ -2,7 +2,7 @@ import type { DialogService } from '@/services/services';
 
 export const browserDialogs: DialogService = {
   confirmDeletion(title, message) {
-    const dialog = document.querySelector('dialog')!;
+    const dialog = document.querySelector<HTMLDialogElement>('#confirm-deletion')!;
     dialog.querySelector('h2')!.textContent = title;
     dialog.querySelector('p')!.textContent = message;
     dialog.returnValue = '';

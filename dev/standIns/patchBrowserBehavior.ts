@@ -4,7 +4,7 @@ import { Animated } from 'react-native';
 export function patchBrowserBehavior(): void {
   // On a phone, pressing a button leaves the caret in the text input.
   document.addEventListener('mousedown', (event) => {
-    if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+    if (!(event.target as Element).matches('input, textarea, pre')) event.preventDefault();
   });
 
   // react-native-web's text input lacks this method of the native one.

@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocaleRegion } from '@/services/getLocaleRegion';
 import type { Services } from '@/services/services';
 import { browserDialogs } from './browserDialogs';
 import { BrowserDocumentViewer, browserPdfService } from './browserPdf';
+import { browserSharing } from './browserSharing';
 import { localStorageStore } from './localStorageStore';
 
 /** A desktop browser has no haptics, splash screen or orientation lock. */
@@ -11,6 +13,7 @@ export const previewServices: Services = {
   keyValueStore: localStorageStore,
   pdf: browserPdfService,
   DocumentViewer: BrowserDocumentViewer,
+  sharing: browserSharing,
   dialogs: browserDialogs,
   haptics: { signalSelection: ignoreCall, signalFix: ignoreCall, signalDeletion: ignoreCall },
   display: {
@@ -19,4 +22,5 @@ export const previewServices: Services = {
     setRotationAllowed: ignoreCall,
   },
   createId: randomUUID,
+  getRegion: getLocaleRegion,
 };

@@ -17,6 +17,19 @@ export interface PdfService {
   printFile(uri: string): Promise<void>;
 }
 
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+/** Sharing resolves when the user cancels, and rejects only on failure. */
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  shareJsonFile(fileName: string, text: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
 export interface DocumentViewerProps {
   uri: string;
   document: PdfDocument;
@@ -45,8 +58,11 @@ export interface Services {
   keyValueStore: KeyValueStore;
   pdf: PdfService;
   DocumentViewer: ComponentType<DocumentViewerProps>;
+  sharing: SharingService;
   dialogs: DialogService;
   haptics: HapticsService;
   display: DisplayService;
   createId(): string;
+  /** An ISO 3166 code such as `GB`, or null if it is unknown. */
+  getRegion(): string | null;
 }

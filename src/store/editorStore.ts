@@ -1,68 +1,102 @@
-import { createStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import {
   activateField,
   applyEdit,
+  cancelField,
   enterText,
   resetField,
   showFailure,
   startSession,
+  switchUnits,
+  undoEdit,
   type EditSession,
 } from '@/domain/input/editSession';
+import type { FieldId } from '@/domain/input/fields';
+import type { TextSelection } from '@/domain/input/keypadEditing';
+import {
+  followInputSelection,
+  pressKey,
+  reportSelection,
+  type KeyAction,
+} from '@/domain/input/pressKey';
+import type { LengthFormat, Units } from '@/domain/length/units';
 import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import type { LengthFieldId } from '@/domain/project/lengthFields';
-import type { Project } from '@/domain/project/project';
-import type { ProjectEdit } from '@/domain/project/projectEdits';
+import type { Project, ProjectEdit } from '@/domain/project/project';
 import type { Stair } from '@/domain/stair/types';
 
-/** The typing pause after which incomplete text, such as `96 1/`, gets its error message. */
-export const FAILURE_DELAY_MS = 900;
+/** After this pause, incomplete text such as `96 1/` gets its error, and covered results update. */
+export const TYPING_PAUSE_MS = 900;
 
 export interface EditorSlice {
   session: EditSession;
   /** Calculated from `session.displayedProject`. */
   stair: Stair | null;
-  activateField(fieldId: LengthFieldId | null): void;
-  enterText(fieldId: LengthFieldId, text: string): void;
+  /** True from a keystroke until a pause or any other edit. */
+  isTyping: boolean;
+  activateField(fieldId: FieldId | null): void;
+  enterText(fieldId: FieldId, text: string): void;
+  pressKey(key: KeyAction, format: LengthFormat): void;
+  followInputSelection(fieldId: FieldId): void;
+  reportSelection(fieldId: FieldId, selection: TextSelection): void;
+  cancelField(): void;
   resetField(fieldId: LengthFieldId): void;
-  applyEdit(edit: ProjectEdit): void;
+  /** `description` names the edit when it is undone. */
+  applyEdit(description: string, edit: ProjectEdit): void;
+  switchUnits(units: Units): void;
+  /** Returns the description of what was undone. */
+  undoEdit(): string;
 }
 
-export type EditorStore = ReturnType<typeof createEditorStore>;
+export type EditorStore = StoreApi<EditorSlice>;
 
-/** Holds one open project. A project without a total rise opens with that field active. */
-export function createEditorStore(project: Project, onChange: (session: EditSession) => void) {
-  let failureTimer: ReturnType<typeof setTimeout> | undefined;
+/** Holds one project and the text being typed into it. `onChange` receives each new session. */
+export function createEditorStore(
+  project: Project,
+  onChange: (session: EditSession) => void,
+): EditorStore {
+  let pauseTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<EditorSlice>((set, get) => {
-    function setSession(session: EditSession) {
+    function setSession(session: EditSession, isTyping = false) {
       const previous = get();
-      if (session === previous.session) return;
-      onChange(session);
+      if (session === previous.session && isTyping === previous.isTyping) return;
       const hasProjectChanged = session.displayedProject !== previous.session.displayedProject;
-      set({
-        session,
-        stair: hasProjectChanged ? calculateProjectStair(session.displayedProject) : previous.stair,
-      });
+      const stair = hasProjectChanged
+        ? calculateProjectStair(session.displayedProject)
+        : previous.stair;
+      set({ session, stair, isTyping });
+      onChange(session);
+    }
+
+    function setTypedSession(session: EditSession) {
+      setSession(session, session.activeFieldId === get().session.activeFieldId);
+      clearTimeout(pauseTimer);
+      pauseTimer = setTimeout(() => setSession(showFailure(get().session)), TYPING_PAUSE_MS);
     }
 
     return {
-      session: activateField(
-        startSession(project),
-        project.totalRiseMm === null ? 'totalRiseMm' : null,
-      ),
+      session: startSession(project),
       stair: calculateProjectStair(project),
+      isTyping: false,
 
       activateField: (fieldId) => setSession(activateField(get().session, fieldId)),
-
-      enterText(fieldId, text) {
-        setSession(enterText(get().session, fieldId, text));
-        clearTimeout(failureTimer);
-        failureTimer = setTimeout(() => setSession(showFailure(get().session)), FAILURE_DELAY_MS);
-      },
-
+      enterText: (fieldId, text) => setTypedSession(enterText(get().session, fieldId, text)),
+      pressKey: (key, format) => setTypedSession(pressKey(get().session, key, format)),
+      followInputSelection: (fieldId) =>
+        setSession(followInputSelection(get().session, fieldId), get().isTyping),
+      reportSelection: (fieldId, selection) =>
+        setSession(reportSelection(get().session, fieldId, selection), get().isTyping),
+      cancelField: () => setSession(cancelField(get().session)),
       resetField: (fieldId) => setSession(resetField(get().session, fieldId)),
+      applyEdit: (description, edit) => setSession(applyEdit(get().session, description, edit)),
+      switchUnits: (units) => setSession(switchUnits(get().session, units)),
 
-      applyEdit: (edit) => setSession(applyEdit(get().session, edit)),
+      undoEdit() {
+        const { session, description } = undoEdit(get().session);
+        setSession(session);
+        return description;
+      },
     };
   });
 }

@@ -53,6 +53,7 @@ export function createProjectListStore(
           name: createDefaultName(listNames()),
           codeId: settings.defaultCode,
           units: settings.defaultUnits,
+          localLimits: settings.localLimits,
           createdAt: Date.now(),
         }),
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { decodeSettings } from '@/domain/formats/storedFormats';
+import { decodeSettings } from '@/domain/formats/settingsFormats';
 import { INITIAL_SETTINGS, type Settings } from '@/domain/project/settings';
 import type { KeyValueStore } from '@/services/services';
 import { readRecord, type ReadFailure } from '@/services/storage/readRecords';

@@ -1,7 +1,8 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
-import { getResultStatus } from '@/domain/input/editSession';
+import { getResultStatus } from '@/domain/input/sessionQueries';
 import type { LengthFormat } from '@/domain/length/units';
+import { isFieldApplicable, type LengthFieldId } from '@/domain/project/lengthFields';
 import type { Settings } from '@/domain/project/settings';
 import type { Stair } from '@/domain/stair/types';
 import { useRequiredContext } from '@/lib/useRequiredContext';
@@ -27,10 +28,16 @@ export function useHasSaveFailed(): boolean {
   return useStore(useAppStores().saveStatus, (status) => status.hasFailed);
 }
 
+/** The editor that the fields and results below it read: usually that of the open project. */
+export const EditorContext = createContext<EditorStore | null>(null);
+
 export function useEditorStore(): EditorStore {
-  const editor = useStore(useAppStores().openEditor, (state) => state.editor);
-  if (!editor) throw new Error('No project is open: call editProject before navigating.');
-  return editor;
+  return useRequiredContext(EditorContext, 'EditorContext');
+}
+
+/** The actions never change, so reading them subscribes to nothing. */
+export function useEditorActions(): Omit<EditorSlice, 'session' | 'stair' | 'isTyping'> {
+  return useEditorStore().getInitialState();
 }
 
 export function useEditor<Value>(select: (state: EditorSlice) => Value): Value {
@@ -52,10 +59,22 @@ export function useCurrentStair(): Stair {
 }
 
 /** Null when the result is empty or cleared. A stale result is still returned, to be dimmed. */
+export function selectDisplayedStair({ session, stair }: EditorSlice): Stair | null {
+  return getResultStatus(session) === 'cleared' ? null : stair;
+}
+
 export function useDisplayedStair(): Stair | null {
-  return useEditor((state) => (getResultStatus(state.session) === 'cleared' ? null : state.stair));
+  return useEditor(selectDisplayedStair);
 }
 
 export function useIsResultCurrent(): boolean {
   return useEditor((state) => getResultStatus(state.session) === 'current');
+}
+
+export function useIsResultStale(): boolean {
+  return useEditor((state) => getResultStatus(state.session) === 'stale');
+}
+
+export function useIsFieldApplicable(fieldId: LengthFieldId): boolean {
+  return useEditor((state) => isFieldApplicable(state.session.project, fieldId));
 }

@@ -15,6 +15,12 @@ export function createFakeServices(keyValueStore = createMemoryStore()) {
       setKeepAwake: jest.fn(),
       setRotationAllowed: jest.fn(),
     },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareJsonFile: jest.fn(async () => {}),
+      pickFile: jest.fn(async () => null),
+    },
     createId: randomUUID,
+    getRegion: () => 'US',
   };
 }

@@ -47,7 +47,7 @@ test.each([{ name: 'Porch' }, { codeId: 'NCC' }, { units: 'metric' }])(
   'a new project is stored after the change %j',
   async (change) => {
     const editor = app.openNewEditor();
-    editor.applyEdit((project) => ({ ...project, ...change }));
+    editor.applyEdit('Edit', (project) => ({ ...project, ...change }));
     await waitForAutosave();
     expect(store.readRecord(editor.session.project.id)).toMatchObject(change);
   },

@@ -3,9 +3,9 @@ import { INITIAL_SETTINGS } from '@/domain/project/settings';
 import { createAppStores } from '@/store/createAppStores';
 
 /** Starts the app's stores on `keyValueStore`. Any earlier launch loses its timers, as in a force-quit. */
-export async function launchStores(keyValueStore) {
+export async function launchStores(keyValueStore, region = 'US') {
   jest.clearAllTimers();
-  const stores = createAppStores({ keyValueStore, createId: randomUUID });
+  const stores = createAppStores({ keyValueStore, createId: randomUUID, getRegion: () => region });
   await stores.loadStoredData();
   const getList = () => stores.projectList.getState();
   return {

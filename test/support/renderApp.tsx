@@ -51,7 +51,20 @@ export function getProjectRow(name) {
 }
 
 export function getField(label) {
-  return screen.getByLabelText(label);
+  // The last match is the topmost: a dialog can hold a field that its screen has too.
+  return screen.getAllByLabelText(new RegExp(`^${label}( \\(.*\\))?$`)).at(-1);
+}
+
+export function openPage(name) {
+  return pressElement(screen.getByRole('tab', { name: new RegExp(`^${name}`) }));
+}
+
+export function openSettings() {
+  return pressElement(screen.getByLabelText('Settings'));
+}
+
+export function expectRiserCount(count) {
+  expect(getCutFigure('Risers')).toHaveAccessibleName(new RegExp(`^Risers, ${count},`));
 }
 
 export function getGroup(label) {

@@ -1,5 +1,6 @@
 import { format } from 'node:util';
-import { AccessibilityInfo, TextInput, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { installFakeTextInput } from '../fakes/fakeTextInput';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -24,7 +25,7 @@ jest.mock('react-native-reanimated', () => ({
 // The preset's views never call back, so no popover could open.
 View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 844);
 
-TextInput.prototype.setSelection = jest.fn();
+installFakeTextInput();
 
 let consoleMessages;
 

@@ -3,11 +3,13 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import * as SplashScreen from 'expo-splash-screen';
+import { getLocaleRegion } from '../getLocaleRegion';
 import type { Services } from '../services';
 import { asyncStorageStore } from './asyncStorageStore';
 import { deviceDialogs } from './deviceDialogs';
 import { DeviceDocumentViewer } from './DeviceDocumentViewer';
 import { devicePdfService } from './devicePdfService';
+import { deviceSharing } from './deviceSharing';
 
 const KEEP_AWAKE_TAG = 'show-at-saw';
 
@@ -15,6 +17,7 @@ export const deviceServices: Services = {
   keyValueStore: asyncStorageStore,
   pdf: devicePdfService,
   DocumentViewer: DeviceDocumentViewer,
+  sharing: deviceSharing,
   dialogs: deviceDialogs,
   haptics: {
     signalSelection: () => Haptics.selectionAsync(),
@@ -29,4 +32,5 @@ export const deviceServices: Services = {
       isAllowed ? unlockAsync() : lockAsync(OrientationLock.PORTRAIT_UP),
   },
   createId: randomUUID,
+  getRegion: getLocaleRegion,
 };
