@@ -20,6 +20,9 @@ export const TEXT_VARIANTS = {
   body: { fontFamily: FONTS.sans, fontSize: 15, lineHeight: 21 },
   detail: { fontFamily: FONTS.sans, fontSize: 13, lineHeight: 18 },
   detailBold: { fontFamily: FONTS.sansBold, fontSize: 13, lineHeight: 18 },
+  link: { fontFamily: FONTS.sansMedium, fontSize: 14, lineHeight: 18 },
+  footnote: { fontFamily: FONTS.sans, fontSize: 12, lineHeight: 17 },
+  footnoteBold: { fontFamily: FONTS.sansBold, fontSize: 12, lineHeight: 16 },
   toolLabel: { fontFamily: FONTS.sansMedium, fontSize: 11, lineHeight: 15 },
   caption: {
     fontFamily: FONTS.sansMedium,
@@ -32,13 +35,9 @@ export const TEXT_VARIANTS = {
 
 export const FIGURE_SIZES = { hero: 40, large: 28, medium: 22, small: 16 };
 
-/** Advance width of every DM Mono glyph, as a fraction of the font size. */
-export const MONO_GLYPH_WIDTH = 0.6;
-
 export const SPACING = { margin: 16, section: 20, betweenCards: 10 };
 export const RADII = { card: 16, field: 12, capsule: 999 };
 
-export const MIN_TOUCH_TARGET = 44;
 /** Keeps lines readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 /** Above this system text scale, side-by-side content is stacked. */

@@ -1,21 +1,30 @@
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { describeRisers } from '@/domain/report/cutRows';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
+import { FIELDS } from '@/domain/input/fields';
+import type { KeyAction } from '@/domain/input/pressKey';
+import { isLengthField } from '@/domain/project/lengthFields';
+import { describeFieldOutcome } from '@/domain/report/fieldOutcomes';
+import { describeRisers } from '@/domain/report/stairLengths';
 import { useAppSize } from '@/lib/layoutHooks';
-import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
+import { createStyleHook, MAX_CONTENT_WIDTH } from '@/lib/theme';
 import { useAndroidBack } from '@/lib/useAndroidBack';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import {
-  useDisplayedStair,
+  selectDisplayedStair,
   useEditor,
-  useIsResultCurrent,
+  useEditorActions,
+  useEditorStore,
+  useIsResultStale,
   useLengthFormat,
 } from '@/store/storeHooks';
 import { Button } from '../ui/Button';
 import { Prose } from '../ui/Prose';
+import { useTapGuard } from '../ui/TapGuard';
+import { TextLink } from '../ui/TextLink';
 import { KeypadKey } from './KeypadKey';
 import { getKeypadRows } from './keypadLayouts';
-import { staleStyles } from './staleStyles';
-import { useKeyHandler } from './useKeyHandler';
+import { resultStyles } from './ResultSection';
 
 const MIN_HEIGHT_FOR_TALL_KEYS = 740;
 
@@ -23,17 +32,25 @@ const MIN_HEIGHT_FOR_TALL_KEYS = 740;
 export function Keypad() {
   const styles = useStyles();
   const format = useLengthFormat();
-  const handleKey = useKeyHandler();
-  const activateField = useEditor((state) => state.activateField);
-  const keyHeight = useAppSize().height >= MIN_HEIGHT_FOR_TALL_KEYS ? 54 : 46;
+  const editor = useEditorStore();
+  const { guardTap } = useTapGuard();
+  const { activateField, cancelField, pressKey } = useEditorActions();
+  const keyHeight = useAppSize().height >= MIN_HEIGHT_FOR_TALL_KEYS ? 54 : MIN_TOUCH_TARGET;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 4);
   const closeKeypad = () => activateField(null);
   useAndroidBack(true, closeKeypad);
 
+  function handleKey(action: KeyAction, event: GestureResponderEvent) {
+    pressKey(action, format);
+    // Next closes the keypad after the last field of a page.
+    if (editor.getState().session.activeFieldId === null) guardTap(event);
+  }
+
   return (
     <View role="group" accessibilityLabel="Keypad" style={[styles.keypad, { paddingBottom }]}>
       <View style={styles.header}>
-        <LiveResult />
+        <TextLink label="Cancel" onPress={cancelField} style={styles.cancel} />
+        <ActiveFieldOutcome />
         <Button variant="plain" label="Done" onPress={closeKeypad} />
       </View>
       {getKeypadRows(format).map((row, index) => (
@@ -52,18 +69,27 @@ export function Keypad() {
   );
 }
 
-function LiveResult() {
+function ActiveFieldOutcome() {
   const styles = useStyles();
-  const stair = useDisplayedStair();
   const format = useLengthFormat();
-  const isCurrent = useIsResultCurrent();
+  const isStale = useIsResultStale();
+  const prompt = useEditor(({ session }) =>
+    session.activeFieldId ? FIELDS[session.activeFieldId].label : '',
+  );
+  const outcome = useEditor((state) => {
+    const stair = selectDisplayedStair(state);
+    const fieldId = state.session.activeFieldId;
+    if (!stair || !isLengthField(fieldId)) return null;
+    return describeFieldOutcome(stair, fieldId, format) ?? describeRisers(stair, format);
+  });
+  useAnnouncement(isStale ? null : outcome);
   return (
     <Prose
-      aria-live="polite"
-      color={stair ? 'text' : 'mutedText'}
-      style={[styles.result, stair && !isCurrent && staleStyles.dimmed]}
+      color={outcome ? 'text' : 'mutedText'}
+      numberOfLines={2}
+      style={[styles.outcome, isStale && resultStyles.stale]}
     >
-      {stair ? describeRisers(stair, format) : 'Enter the total rise'}
+      {outcome ?? `Enter the ${prompt.toLowerCase()}`}
     </Prose>
   );
 }
@@ -78,7 +104,8 @@ const useStyles = createStyleHook((palette) => ({
     borderTopRightRadius: 20,
     backgroundColor: palette.keypad,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.margin - 5 },
-  result: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  cancel: { flexShrink: 0, paddingHorizontal: 11 },
+  outcome: { flex: 1, textAlign: 'center' },
   row: { flexDirection: 'row' },
 }));

@@ -1,14 +1,16 @@
+import type { GestureResponderEvent } from 'react-native';
+import type { KeyAction } from '@/domain/input/pressKey';
 import { createStyleHook, FIGURE_SIZES, RADII } from '@/lib/theme';
 import { AppText } from '../ui/AppText';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import type { KeyAction, KeyDefinition } from './keypadLayouts';
+import type { KeyDefinition } from './keypadLayouts';
 
 interface KeypadKeyProps {
   definition: KeyDefinition;
   minHeight: number;
-  onPress: (action: KeyAction) => void;
+  onPress: (action: KeyAction, event: GestureResponderEvent) => void;
 }
 
 /** Like the system keyboard's, these labels grow only as far as a key can hold them. */
@@ -22,7 +24,8 @@ export function KeypadKey({ definition, minHeight, onPress }: KeypadKeyProps) {
   return (
     <Touchable
       accessibilityLabel={label}
-      onPress={() => onPress(action)}
+      isRepeatable
+      onPress={(event) => onPress(action, event)}
       style={[styles.key, styles[appearance], { flex: columnSpan, minHeight }]}
     >
       <KeyLabel {...definition} />

@@ -1,64 +1,94 @@
 import { View } from 'react-native';
 import { LENGTH_FIELDS, type LengthFieldId } from '@/domain/project/lengthFields';
-import { useFontScale, useIsTextLarge } from '@/lib/layoutHooks';
-import { createStyleHook, FIGURE_SIZES, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
-import { AppText } from '../ui/AppText';
+import { describeFieldOutcome } from '@/domain/report/fieldOutcomes';
+import { useFontScale } from '@/lib/layoutHooks';
+import { createStyleHook, FIGURE_SIZES, RADII } from '@/lib/theme';
+import {
+  selectDisplayedStair,
+  useEditor,
+  useIsResultStale,
+  useLengthFormat,
+} from '@/store/storeHooks';
 import { FieldError } from '../ui/FieldError';
-import { FieldLabel } from './FieldLabel';
-import { FieldNote } from './FieldNote';
+import { Prose } from '../ui/Prose';
+import { FormRow, RowNote } from './FormRow';
 import { useTrackedView } from './FormScrollView';
 import { LengthInput } from './LengthInput';
+import { ResetButton } from './ResetButton';
+import { resultStyles } from './ResultSection';
 import { useLengthField } from './useLengthField';
 
-const INPUT_WIDTH = 108;
+interface LengthFieldRowProps {
+  fieldId: LengthFieldId;
+  /** Shown under the label when there is no outcome. */
+  note?: string;
+  /** Shown under the label at all times. */
+  subtitle?: string;
+  isOutcomeShown?: boolean;
+}
+
+const INPUT_WIDTH = 104;
 const INPUT_PADDING = 10;
 
 export function LengthFieldRow({
   fieldId,
+  note,
   subtitle,
-}: {
-  fieldId: LengthFieldId;
-  subtitle?: string;
-}) {
+  isOutcomeShown = false,
+}: LengthFieldRowProps) {
   const styles = useStyles();
+  const format = useLengthFormat();
   const field = useLengthField(fieldId);
+  const outcome = useEditor((state) => {
+    const stair = isOutcomeShown ? selectDisplayedStair(state) : null;
+    return stair && describeFieldOutcome(stair, fieldId, format);
+  });
   const viewRef = useTrackedView(field.isActive);
-  const isTextLarge = useIsTextLarge();
   const width = INPUT_WIDTH * useFontScale();
   const { label, helpKey } = LENGTH_FIELDS[fieldId];
 
+  const fixedNote = field.echo ?? (outcome === null ? note : null);
+  const notes = (
+    <>
+      {subtitle ? <RowNote>{subtitle}</RowNote> : null}
+      {fixedNote ? <RowNote>{fixedNote}</RowNote> : outcome !== null && <Outcome text={outcome} />}
+    </>
+  );
   return (
-    <View ref={viewRef} collapsable={false} style={styles.row}>
-      <View style={styles.content}>
-        <View style={isTextLarge ? styles.stackedDescription : styles.description}>
-          <FieldLabel label={label} helpKey={helpKey} />
-          {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
-          <FieldNote {...field} />
+    <View ref={viewRef} collapsable={false}>
+      <FormRow label={label} helpKey={helpKey} notes={notes}>
+        <View style={styles.controls}>
+          <ResetButton field={field} />
+          <LengthInput
+            field={field}
+            label={label}
+            textWidth={width - 2 * INPUT_PADDING - 4}
+            maxFontSize={FIGURE_SIZES.small}
+            style={[
+              styles.input,
+              { width },
+              field.isActive && styles.active,
+              field.error !== null && styles.invalid,
+            ]}
+          />
         </View>
-        <LengthInput
-          field={field}
-          textWidth={width - 2 * INPUT_PADDING - 4}
-          maxFontSize={FIGURE_SIZES.small}
-          style={[
-            styles.input,
-            { width },
-            field.isActive && styles.active,
-            field.error !== null && styles.invalid,
-          ]}
-        />
-      </View>
+      </FormRow>
       {field.error !== null && <FieldError message={field.error} />}
     </View>
   );
 }
 
+function Outcome({ text }: { text: string }) {
+  return (
+    <Prose variant="detail" color="mutedText" style={useIsResultStale() && resultStyles.stale}>
+      {text}
+    </Prose>
+  );
+}
+
 const useStyles = createStyleHook((palette) => ({
-  row: { paddingVertical: 10 },
-  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
-  description: { flex: 1 },
-  stackedDescription: { width: '100%' },
+  controls: { flexDirection: 'row' },
   input: {
-    minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: INPUT_PADDING,
     borderRadius: RADII.field,
     borderWidth: 1.5,

@@ -1,19 +1,26 @@
-import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-native';
-import { useStore } from 'zustand';
-import type { TextSelection } from '@/domain/input/keypadEditing';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type GestureResponderEvent,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
+import { MONO_GLYPH_WIDTH } from '@/domain/drawing/drawing';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
 import { toSpokenText } from '@/domain/length/measurementText';
-import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
 import { clampValue } from '@/domain/tolerance';
 import { useFontScale } from '@/lib/layoutHooks';
-import { FONTS, MONO_GLYPH_WIDTH, usePalette } from '@/lib/theme';
-import { useEditorStore } from '@/store/storeHooks';
-import { useFormUiStore } from './formUiStore';
-import { useActivateNextField } from './useActivateNextField';
+import { FONTS, usePalette } from '@/lib/theme';
+import { useEditor, useEditorActions, useLengthFormat } from '@/store/storeHooks';
+import { useTapGuard } from '../ui/TapGuard';
 import type { LengthFieldView } from './useLengthField';
 
 interface LengthInputProps {
   field: LengthFieldView;
+  label: string;
   /** Text that would exceed `textWidth` at `maxFontSize` is set smaller. */
   textWidth: number;
   maxFontSize: number;
@@ -23,37 +30,46 @@ interface LengthInputProps {
 const MIN_FONT_SIZE = 12;
 
 /** A real text input, for paste, hardware keyboards and screen readers, fed by the keypad. */
-export function LengthInput({ field, textWidth, maxFontSize, style }: LengthInputProps) {
+export function LengthInput({ field, label, textWidth, maxFontSize, style }: LengthInputProps) {
   const { fieldId, isActive, isDefault, text, placeholder, error } = field;
   const palette = usePalette();
-  const editor = useEditorStore();
-  const formUi = useFormUiStore();
-  const activateNextField = useActivateNextField();
+  const format = useLengthFormat();
+  const { guardTap } = useTapGuard();
+  const { activateField, enterText, pressKey, followInputSelection, reportSelection } =
+    useEditorActions();
   const inputRef = useRef<TextInput>(null);
-  const requestedSelection = useStore(formUi, ({ selection, isSelectionFromInput }) =>
-    isActive && !isSelectionFromInput ? selection : undefined,
+  const openingTouch = useRef<GestureResponderEvent>(undefined);
+  const requestedSelection = useEditor(({ session }) =>
+    isActive && !session.isSelectionFromInput ? session.selection : undefined,
   );
+
+  const focusInput = useEffectEvent(() => {
+    // Android keeps a text field's keyboard open when the focus moves to this input.
+    if (Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
+    inputRef.current?.focus();
+    // iOS loses a selection that was made before the focus.
+    if (requestedSelection === null) inputRef.current?.setSelection(0, text.length);
+  });
 
   // The active field drives the focus. Blur events are ignored, so that the keypad stays open.
   useEffect(() => {
-    if (!isActive) return inputRef.current?.blur();
-    // Android keeps the name field's keyboard open when the focus moves to this input.
-    if (Keyboard.isVisible()) Keyboard.dismiss();
-    inputRef.current?.focus();
+    if (isActive) focusInput();
+    else inputRef.current?.blur();
   }, [isActive]);
 
-  function enterText(newText: string) {
-    editor.getState().enterText(fieldId, newText);
-    formUi.setState({
-      selection: { start: newText.length, end: newText.length },
-      isSelectionFromInput: true,
-    });
+  /** Observes each touch, and leaves it to the input. */
+  function recordTouch(event: GestureResponderEvent): boolean {
+    event.persist();
+    openingTouch.current = isActive ? undefined : event;
+    followInputSelection(fieldId);
+    return false;
   }
 
-  function recordSelection(selection: TextSelection) {
-    // Reads the store and not `isActive`: this event can follow the one that left the field.
-    if (editor.getState().session.activeFieldId !== fieldId) return;
-    formUi.setState({ selection, isSelectionFromInput: true });
+  // The keypad can open under the finger that tapped the input.
+  function handleFocus() {
+    guardTap(openingTouch.current);
+    openingTouch.current = undefined;
+    activateField(fieldId);
   }
 
   const glyphCount = Math.max(text.length, 1);
@@ -66,7 +82,7 @@ export function LengthInput({ field, textWidth, maxFontSize, style }: LengthInpu
   return (
     <TextInput
       ref={inputRef}
-      accessibilityLabel={LENGTH_FIELDS[fieldId].label}
+      accessibilityLabel={label}
       accessibilityHint={error ? toSpokenText(error) : undefined}
       accessibilityValue={text === '' ? undefined : { text: toSpokenText(text) }}
       value={text}
@@ -80,15 +96,17 @@ export function LengthInput({ field, textWidth, maxFontSize, style }: LengthInpu
       autoComplete="off"
       autoCorrect={false}
       submitBehavior="submit"
-      onFocus={() => editor.getState().activateField(fieldId)}
-      onChangeText={enterText}
-      onSelectionChange={(event) => recordSelection(event.nativeEvent.selection)}
-      onSubmitEditing={activateNextField}
+      onStartShouldSetResponderCapture={recordTouch}
+      onKeyPress={() => followInputSelection(fieldId)}
+      onFocus={handleFocus}
+      onChangeText={(newText) => enterText(fieldId, newText)}
+      onSelectionChange={(event) => reportSelection(fieldId, event.nativeEvent.selection)}
+      onSubmitEditing={() => pressKey({ type: 'next' }, format)}
       style={[styles.input, textStyle, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { paddingVertical: 0, fontFamily: FONTS.mono },
+  input: { minHeight: MIN_TOUCH_TARGET, paddingVertical: 0, fontFamily: FONTS.mono },
 });

@@ -1,7 +1,5 @@
-import type { TextKey } from '@/domain/input/keypadEditing';
+import type { KeyAction } from '@/domain/input/pressKey';
 import type { LengthFormat } from '@/domain/length/units';
-
-export type KeyAction = TextKey | { type: 'step'; direction: 1 | -1 } | { type: 'next' };
 
 export interface KeyDefinition {
   label: string;

@@ -1,13 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
-import { getFieldText, getShownFailure } from '@/domain/input/editSession';
-import { describeFieldFailure } from '@/domain/input/validateFieldText';
-import { formatLength } from '@/domain/length/formatLength';
+import { describeFieldFailure } from '@/domain/input/describeFieldFailure';
+import { getFieldText, getShownFailure } from '@/domain/input/sessionQueries';
 import {
-  describeDefault,
+  formatFieldValue,
+  getDefaultValueMm,
   getEffectiveValueMm,
-  getResetLabel,
   isFieldEdited,
-} from '@/domain/project/fieldDefaults';
+} from '@/domain/project/fieldValues';
 import type { LengthFieldId } from '@/domain/project/lengthFields';
 import { NO_VALUE } from '@/domain/report/cutRows';
 import { useEditor, useLengthFormat } from '@/store/storeHooks';
@@ -20,22 +19,24 @@ export function useLengthField(fieldId: LengthFieldId) {
   return useEditor(
     useShallow(({ session }) => {
       const { project, drafts } = session;
-      const valueMm = getEffectiveValueMm(project, fieldId);
-      const value = valueMm === null ? NO_VALUE : formatLength(valueMm, format);
+      const toText = (valueMm: number | null) =>
+        valueMm === null ? null : formatFieldValue(project, fieldId, valueMm, format);
+      const value = toText(getEffectiveValueMm(project, fieldId));
       const failure = getShownFailure(session, fieldId);
       const draft = drafts[fieldId];
       const isDraftRead = draft !== undefined && !draft.failure && draft.text.trim() !== '';
+      const isEdited = isFieldEdited(project, fieldId);
       return {
         fieldId,
         isActive: session.activeFieldId === fieldId,
-        isDefault: !draft && !isFieldEdited(project, fieldId),
+        isDefault: !draft && !isEdited,
         text: getFieldText(session, fieldId, format),
-        placeholder: value,
+        placeholder: isDraftRead ? NO_VALUE : (value ?? NO_VALUE),
         /** How the typed text was read. */
         echo: isDraftRead && draft.text !== value ? `= ${value}` : null,
         error: failure && describeFieldFailure(fieldId, failure, format),
-        resetLabel: getResetLabel(project, fieldId, format),
-        defaultNote: describeDefault(project, fieldId),
+        /** The default that an edited field returns to. Null if it has none, or holds it. */
+        resetValue: isEdited ? toText(getDefaultValueMm(project, fieldId) || null) : null,
       };
     }),
   );

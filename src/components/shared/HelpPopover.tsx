@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Rectangle, Size } from '@/domain/geometry';
 import { HELP_TEXTS, type HelpKey } from '@/domain/help/help';
@@ -8,6 +8,7 @@ import { useAndroidBack } from '@/lib/useAndroidBack';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Prose } from '../ui/Prose';
+import { useTapGuard } from '../ui/TapGuard';
 
 export interface HelpRequest {
   helpKey: HelpKey;
@@ -29,8 +30,14 @@ export function HelpPopover({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { title, text } = HELP_TEXTS[helpKey];
+  const { guardTap } = useTapGuard();
   useAndroidBack(true, onClose);
   useAnnouncement(text);
+
+  function closeByTap(event: GestureResponderEvent) {
+    guardTap(event);
+    onClose();
+  }
 
   const width = Math.min(MAX_WIDTH, host.width - 2 * SPACING.margin);
   const anchorX = anchor.x + anchor.width / 2;
@@ -50,7 +57,7 @@ export function HelpPopover({
       <Pressable
         role="button"
         accessibilityLabel="Close help"
-        onPress={onClose}
+        onPress={closeByTap}
         style={StyleSheet.absoluteFill}
       />
       <View
@@ -62,7 +69,7 @@ export function HelpPopover({
           style={[styles.arrow, isBelow ? styles.arrowUp : styles.arrowDown, { left: arrowLeft }]}
         />
         <ScrollView>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.content}>
+          <Pressable accessible={false} tabIndex={-1} onPress={closeByTap} style={styles.content}>
             <AppText role="heading" variant="rowTitle" color="onCapsule">
               {title}
             </AppText>

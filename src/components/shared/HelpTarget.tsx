@@ -1,8 +1,9 @@
 import { useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
 import { HELP_TEXTS, type HelpKey } from '@/domain/help/help';
 import { toSpokenText } from '@/domain/length/measurementText';
-import { MIN_TOUCH_TARGET } from '@/lib/theme';
+import { FadingPressable } from '../ui/FadingPressable';
 import { Icon } from '../ui/Icon';
 import { useShowHelp } from './HelpHost';
 
@@ -19,41 +20,35 @@ export function HelpTarget({ helpKey, label, children, style }: HelpTargetProps)
   const showHelp = useShowHelp();
   const anchorRef = useRef<View>(null);
   return (
-    <Pressable
+    <FadingPressable
       ref={anchorRef}
-      role="button"
       accessibilityLabel={toSpokenText(label)}
       accessibilityHint="Explains this"
       onPress={() => showHelp(helpKey, anchorRef.current)}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={style}
     >
       {children}
-    </Pressable>
+    </FadingPressable>
   );
 }
 
+const INFO_ICON_SIZE = 18;
+/** How far the target of an info button extends beyond its icon, on every side. */
+export const INFO_TARGET_OVERHANG = (MIN_TOUCH_TARGET - INFO_ICON_SIZE) / 2;
+
 /** An info icon with a full-size target that takes only the icon's space in the layout. */
-export function InfoButton({ helpKey }: { helpKey: HelpKey }) {
+export function InfoButton({ helpKey, style }: Pick<HelpTargetProps, 'helpKey' | 'style'>) {
   return (
     <HelpTarget
       helpKey={helpKey}
       label={`About ${HELP_TEXTS[helpKey].title.toLowerCase()}`}
-      style={styles.info}
+      style={[styles.info, style]}
     >
       <Icon name="information-circle-outline" size={INFO_ICON_SIZE} color="accent" />
     </HelpTarget>
   );
 }
 
-const INFO_ICON_SIZE = 18;
-
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_TARGET },
-  pressed: { opacity: 0.6 },
-  info: {
-    width: MIN_TOUCH_TARGET,
-    margin: (INFO_ICON_SIZE - MIN_TOUCH_TARGET) / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  info: { margin: -INFO_TARGET_OVERHANG, alignItems: 'center', justifyContent: 'center' },
 });

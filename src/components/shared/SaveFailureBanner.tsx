@@ -17,7 +17,7 @@ export function SaveFailureBanner() {
         <Icon name="close-circle" color="fail" />
         <View style={screenStyles.fill}>
           <AppText variant="detailBold">Not saved</AppText>
-          <AppText variant="toolLabel">Keep the app open, free some space.</AppText>
+          <AppText variant="toolLabel">Storage full? Keep the app open.</AppText>
         </View>
         <Button variant="plain" label="Retry" onPress={flushWrites} />
       </View>

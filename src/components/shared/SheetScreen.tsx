@@ -7,8 +7,15 @@ import { Screen, screenStyles } from '../ui/Screen';
 import { HelpHost } from './HelpHost';
 import { ToastHost } from './ToastHost';
 
+interface SheetScreenProps {
+  title: string;
+  /** A button beside Close. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
 /** A modal screen with its own title and close button, which Android's modals lack. */
-export function SheetScreen({ title, children }: { title: string; children: ReactNode }) {
+export function SheetScreen({ title, action, children }: SheetScreenProps) {
   const navigation = useNavigation();
   return (
     <HelpHost>
@@ -18,6 +25,7 @@ export function SheetScreen({ title, children }: { title: string; children: Reac
           <AppText role="heading" variant="sheetTitle" style={styles.title}>
             {title}
           </AppText>
+          {action}
           <RoundButton
             icon="close"
             accessibilityLabel="Close"

@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Drawing } from '@/domain/drawing/drawing';
@@ -8,7 +9,8 @@ import { useLabelTap } from './useLabelTap';
 
 /** A fixed drawing whose labels open their help. It is spoken as `title` and its dimensions. */
 export function TappableDrawing({ title, drawing }: { title: string; drawing: Drawing }) {
-  const { frameRef, tapGesture } = useLabelTap(drawing, INITIAL_VIEWPORT);
+  const { frameRef, drawingRef, tapGesture } = useLabelTap(INITIAL_VIEWPORT);
+  useImperativeHandle(drawingRef, () => drawing, [drawing]);
   const dimensions = drawing.labels
     .filter((label) => label.tone !== 'plain')
     .map((label) => label.text);

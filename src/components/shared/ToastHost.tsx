@@ -1,8 +1,9 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
 import { toSpokenText } from '@/domain/length/measurementText';
-import { createStyleHook, MIN_TOUCH_TARGET, RADII, SPACING } from '@/lib/theme';
+import { createStyleHook, RADII, SPACING } from '@/lib/theme';
 import { Button } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
 import { Prose } from '../ui/Prose';

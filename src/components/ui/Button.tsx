@@ -1,6 +1,7 @@
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
 import { toSpokenText } from '@/domain/length/measurementText';
 import type { ColorRole } from '@/lib/palettes';
-import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
+import { createStyleHook, RADII } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Prose } from './Prose';
 import { Touchable, type TouchableProps } from './Touchable';

@@ -16,6 +16,6 @@ export function FieldError({ message }: { message: string }) {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 6, paddingTop: 6 },
+  error: { flexDirection: 'row', gap: 6, paddingVertical: 4 },
   message: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
+import { MONO_GLYPH_WIDTH } from '@/domain/drawing/drawing';
 import { getSpokenLabel } from '@/domain/length/measurementText';
 import { roundToStep } from '@/domain/tolerance';
-import { FONTS, MONO_GLYPH_WIDTH } from '@/lib/theme';
+import { FONTS } from '@/lib/theme';
 import { AppText, type AppTextProps } from './AppText';
 
 interface FigureProps extends Omit<AppTextProps, 'variant'> {
@@ -20,7 +21,7 @@ const MIN_UNIT_WORD_SIZE = 13;
 const FITTED_SIZE_STEP = 4;
 
 /** Splitting by this puts numbers at even indices, and spaces and unit words at odd ones. */
-const SANS_PARTS = /( (?:mm|m|ft)\b ?| )/;
+const SANS_PARTS = /( (?:mm|m|ft)\b| )/;
 
 /**
  * One measurement or count, in monospace. Spaces are in DM Sans, because a monospace space is so

@@ -1,4 +1,5 @@
-import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
+import { createStyleHook, RADII } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 

@@ -26,7 +26,7 @@ export function Screen({ children, hasTopInset = true }: ScreenProps) {
 export function ScrollColumn({ children }: { children: ReactNode }) {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.section;
   return (
-    <ScrollView style={screenStyles.fill}>
+    <ScrollView keyboardShouldPersistTaps="handled" style={screenStyles.fill}>
       <View style={[screenStyles.column, screenStyles.cards, { paddingBottom }]}>{children}</View>
     </ScrollView>
   );

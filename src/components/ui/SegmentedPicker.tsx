@@ -1,7 +1,8 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
 import { useFontScale } from '@/lib/layoutHooks';
-import { FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '@/lib/theme';
+import { FONTS, RADII, usePalette } from '@/lib/theme';
 import { useServices } from '@/services/ServicesContext';
 
 export interface PickerOption<Value> {
@@ -13,7 +14,7 @@ interface SegmentedPickerProps<Value> {
   accessibilityLabel: string;
   options: PickerOption<Value>[];
   value: Value;
-  onChange: (value: Value) => void;
+  onChange: (value: Value, label: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -39,7 +40,7 @@ export function SegmentedPicker<Value>({
     const option = options[index];
     if (!option || option.value === value) return;
     haptics.signalSelection();
-    onChange(option.value);
+    onChange(option.value, option.label);
   }
 
   // Android uses each segment's test ID as its accessibility label. The library's types omit this.

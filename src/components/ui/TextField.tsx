@@ -1,18 +1,26 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { createStyleHook, FONTS, MIN_TOUCH_TARGET, RADII, usePalette } from '@/lib/theme';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
+import { createStyleHook, FONTS, RADII, usePalette } from '@/lib/theme';
 import { FieldError } from './FieldError';
 
 interface TextFieldProps extends TextInputProps {
   accessibilityLabel: string;
   error?: string | null;
+  /** Moves the focus to or from the field whenever it changes. */
+  isFocused?: boolean;
 }
 
 /** A free-text field that uses the system keyboard. */
-export function TextField({ error, style, ...props }: TextFieldProps) {
+export function TextField({ error, isFocused, style, ...props }: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (isFocused) inputRef.current?.focus();
+    else if (isFocused === false) inputRef.current?.blur();
+  }, [isFocused]);
 
   // iOS reads `selectTextOnFocus` only in the focus command, which `autoFocus` does not send.
   const handleFocus: TextInputProps['onFocus'] = (event) => {
