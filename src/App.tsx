@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ToastHost } from '@/components/shared/ToastHost';
+import { createTapGuard, TapGuardContext, TapShield } from '@/components/ui/TapGuard';
 import { FONT_ASSETS } from '@/lib/fontAssets';
 import { AppSizeContext, useMeasuredSize } from '@/lib/layoutHooks';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/lib/palettes';
@@ -20,6 +21,7 @@ import { StoresContext } from '@/store/storeHooks';
 
 export function App({ services }: { services: Services }) {
   const [stores] = useState(() => createAppStores(services));
+  const [tapGuard] = useState(createTapGuard);
   const [isDataLoaded, setIsDataLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
@@ -54,11 +56,14 @@ export function App({ services }: { services: Services }) {
           <StoresContext value={stores}>
             <PaletteContext value={palette}>
               <AppSizeContext value={size}>
-                <StatusBar style="auto" />
-                <RecoveryBoundary onError={stores.flushWrites}>
-                  <RootNavigator />
-                </RecoveryBoundary>
-                <ToastHost />
+                <TapGuardContext value={tapGuard}>
+                  <StatusBar style="auto" />
+                  <RecoveryBoundary onError={stores.flushWrites}>
+                    <RootNavigator />
+                  </RecoveryBoundary>
+                  <ToastHost />
+                  <TapShield />
+                </TapGuardContext>
               </AppSizeContext>
             </PaletteContext>
           </StoresContext>

@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { CalculatorScreen } from '@/features/calculator/CalculatorScreen';
+import { LocalLimitsScreen } from '@/features/limits/LocalLimitsScreen';
 import { LumberScreen } from '@/features/lumber/LumberScreen';
 import { PdfPreviewScreen } from '@/features/pdf/PdfPreviewScreen';
 import { SawScreen } from '@/features/saw/SawScreen';
@@ -10,6 +12,7 @@ import { DisclaimerScreen } from '@/features/settings/DisclaimerScreen';
 import { SquareScreen } from '@/features/square/SquareScreen';
 import { DARK_PALETTE, type Palette } from '@/lib/palettes';
 import { FONTS, usePalette } from '@/lib/theme';
+import { EditorContext, useAppStores } from '@/store/storeHooks';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -17,30 +20,34 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator() {
   const animation = useReducedMotion() ? 'fade' : 'default';
+  const editor = useStore(useAppStores().openEditor, (state) => state.editor);
   return (
-    <NavigationContainer theme={createNavigationTheme(usePalette())}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {/* A full-screen back swipe would compete with panning the diagram. */}
-        <Stack.Screen
-          name="Calculator"
-          component={CalculatorScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
-        <Stack.Screen
-          name="Saw"
-          component={SawScreen}
-          options={{ presentation: 'fullScreenModal' }}
-        />
-        <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <Stack.Screen name="Lumber" component={LumberScreen} />
-          <Stack.Screen name="Square" component={SquareScreen} />
-          <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-        </Stack.Group>
-      </Stack.Navigator>
-    </NavigationContainer>
+    <EditorContext value={editor}>
+      <NavigationContainer theme={createNavigationTheme(usePalette())}>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {/* A full-screen back swipe would compete with panning the diagram. */}
+          <Stack.Screen
+            name="Calculator"
+            component={CalculatorScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="Saw"
+            component={SawScreen}
+            options={{ presentation: 'fullScreenModal' }}
+          />
+          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+            <Stack.Screen name="Lumber" component={LumberScreen} />
+            <Stack.Screen name="Square" component={SquareScreen} />
+            <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+            <Stack.Screen name="LocalLimits" component={LocalLimitsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </EditorContext>
   );
 }
 

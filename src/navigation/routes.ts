@@ -6,6 +6,8 @@ export type RootRoutes = {
   Square: undefined;
   Saw: undefined;
   PdfPreview: undefined;
+  /** Edits the limits of the open project, or those that new projects start with. */
+  LocalLimits: { scope: 'project' | 'settings' };
   About: undefined;
   Disclaimer: undefined;
 };

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_TARGET } from '@/lib/theme';
-import { useIsResultCurrent } from '@/store/storeHooks';
+import { MIN_TOUCH_TARGET } from '@/domain/geometry';
+import { useEditorActions, useIsResultCurrent } from '@/store/storeHooks';
 
 const SHEETS = [
   { route: 'Lumber', label: 'Lumber', icon: 'layers-outline' },
@@ -17,10 +17,11 @@ const SHEETS = [
 /** Disabled unless the result is current, so that nobody cuts from stale numbers. */
 export function ActionBar() {
   const navigation = useNavigation();
+  const { activateField } = useEditorActions();
   const isDisabled = !useIsResultCurrent();
 
   function openScreen(route: (typeof SHEETS)[number]['route'] | 'Saw') {
-    Keyboard.dismiss();
+    activateField(null);
     navigation.navigate(route);
   }
 

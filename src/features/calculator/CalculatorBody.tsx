@@ -1,86 +1,65 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { FormScrollView, type RevealView } from '@/components/form/FormScrollView';
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView } from '@/components/form/FormScrollView';
 import { screenStyles } from '@/components/ui/Screen';
-import { useAppSize, useMeasuredSize } from '@/lib/layoutHooks';
+import { getShownFailure } from '@/domain/input/sessionQueries';
+import { useAppSize, useFontScale, useMeasuredSize } from '@/lib/layoutHooks';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme';
 import { useEditor } from '@/store/storeHooks';
 import { DiagramCard } from './diagram/DiagramCard';
-import { CodePicker } from './fields/CodePicker';
-import { PrimaryFields } from './fields/PrimaryFields';
-import { StairDetails } from './fields/StairDetails';
-import { CutSheet } from './results/CutSheet';
-import { ChecksSection, WarningsSection } from './results/ResultSections';
-import { SiteConditions } from './site/SiteConditions';
+import { MaterialsPage } from './materials/MaterialsPage';
+import { useActivePage } from './pageStore';
+import { PAGE_TABS_HEIGHT, PageTabs } from './PageTabs';
+import { SitePage } from './site/SitePage';
+import { StairPage } from './stair/StairPage';
+import { TabletPane } from './TabletPane';
 
 const MIN_TABLET_WIDTH = 700;
-const MAX_PHONE_DIAGRAM_HEIGHT = 260;
-/** The opening and the available run each add a row of dimensions to the diagram. */
-const SITE_DIMENSIONS_HEIGHT = 48;
-const MIN_DIAGRAM_HEIGHT = 64;
-/** Left to the form when a keyboard is open: one field with its error message. */
-const MIN_FORM_HEIGHT = 150;
+const DIAGRAM_HEIGHT = { min: 48, max: 250 };
+/** Left to the page when a keyboard is open: the active field, without and with its error. */
+const MIN_PAGE_HEIGHT = { valid: 102, invalid: 146 };
 
-/** On a phone the diagram stays above the scrolling form. On a tablet it stands beside it. */
+/** On a phone the diagram stays above the pages. On a tablet it stands beside them. */
 export function CalculatorBody() {
   const appSize = useAppSize();
   const { size, onLayout } = useMeasuredSize(appSize);
-  const revealRef = useRef<RevealView>(null);
-  const checksRef = useRef<View>(null);
-  const showChecks = () => checksRef.current && revealRef.current?.(checksRef.current);
-
-  const hasSiteDimensions = useEditor(
-    ({ session: { project } }) =>
-      project.upperFloorThicknessMm !== null || project.availableRunMm !== null,
+  const page = useActivePage();
+  const fontScale = useFontScale();
+  const hasError = useEditor(
+    ({ session }) =>
+      session.activeFieldId !== null && getShownFailure(session, session.activeFieldId) !== null,
   );
 
   const isTablet = appSize.width >= MIN_TABLET_WIDTH;
-  const formWidth =
+  const pageWidth =
     Math.min(isTablet ? appSize.width / 2 : appSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.margin;
-  const tabletPaneWidth = appSize.width / 2 - SPACING.margin;
-  const preferredDiagramHeight =
-    Math.min(MAX_PHONE_DIAGRAM_HEIGHT, appSize.height * 0.34) +
-    (hasSiteDimensions ? SITE_DIMENSIONS_HEIGHT : 0);
-  const phoneDiagramHeight = Math.floor(
-    Math.min(preferredDiagramHeight, size.height - MIN_FORM_HEIGHT),
+  const minPageHeight = MIN_PAGE_HEIGHT[hasError ? 'invalid' : 'valid'] * fontScale;
+  const diagramHeight = Math.floor(
+    Math.min(
+      DIAGRAM_HEIGHT.max,
+      appSize.height * 0.32,
+      size.height - PAGE_TABS_HEIGHT - minPageHeight,
+    ),
   );
 
   return (
     <View onLayout={onLayout} style={[screenStyles.fill, isTablet && styles.tabletBody]}>
-      {isTablet && (
-        <View style={styles.tabletPane}>
-          <DiagramCard
-            width={tabletPaneWidth}
-            height={Math.round(Math.min(tabletPaneWidth, size.height * 0.65))}
-            onShowChecks={showChecks}
-          />
-          <ScrollView keyboardShouldPersistTaps="always">
-            <CutSheet width={tabletPaneWidth} />
-          </ScrollView>
-        </View>
+      {isTablet && <TabletPane width={appSize.width / 2} height={size.height} />}
+      {!isTablet && diagramHeight >= DIAGRAM_HEIGHT.min && (
+        <DiagramCard width={pageWidth} height={diagramHeight} />
       )}
-      {!isTablet && phoneDiagramHeight >= MIN_DIAGRAM_HEIGHT && (
-        <DiagramCard width={formWidth} height={phoneDiagramHeight} onShowChecks={showChecks} />
-      )}
-      <FormScrollView ref={revealRef}>
-        <PrimaryFields width={formWidth} />
-        <CodePicker />
-        <WarningsSection />
-        {!isTablet && <CutSheet width={formWidth} />}
-        <ChecksSection ref={checksRef} />
-        <StairDetails />
-        <SiteConditions />
-      </FormScrollView>
+      <View style={screenStyles.fill}>
+        <PageTabs />
+        {/* Only the active page is mounted. The key starts each one at its top. */}
+        <FormScrollView key={page}>
+          {page === 'stair' && <StairPage width={pageWidth} hasCutSheet={!isTablet} />}
+          {page === 'materials' && <MaterialsPage />}
+          {page === 'site' && <SitePage />}
+        </FormScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tabletBody: { flexDirection: 'row' },
-  tabletPane: {
-    width: '50%',
-    gap: SPACING.betweenCards,
-    paddingLeft: SPACING.margin,
-    paddingVertical: SPACING.betweenCards,
-  },
 });

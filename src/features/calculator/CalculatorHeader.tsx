@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BottomDialog } from '@/components/shared/BottomDialog';
+import { RenameForm } from '@/components/shared/RenameForm';
+import { showToast } from '@/components/shared/ToastHost';
 import { AppText } from '@/components/ui/AppText';
+import { FadingPressable } from '@/components/ui/FadingPressable';
+import { Icon } from '@/components/ui/Icon';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SegmentedPicker, type PickerOption } from '@/components/ui/SegmentedPicker';
+import { canUndo } from '@/domain/input/sessionQueries';
 import type { Units } from '@/domain/length/units';
 import { useFontScale } from '@/lib/layoutHooks';
 import { SPACING } from '@/lib/theme';
-import { useEditor } from '@/store/storeHooks';
+import { useEditor, useEditorActions } from '@/store/storeHooks';
 
 const UNITS_OPTIONS: PickerOption<Units>[] = [
   { value: 'imperial', label: 'in' },
@@ -15,9 +22,8 @@ const UNITS_OPTIONS: PickerOption<Units>[] = [
 
 export function CalculatorHeader() {
   const navigation = useNavigation();
-  const name = useEditor((state) => state.session.project.name);
   const units = useEditor((state) => state.session.project.units);
-  const applyEdit = useEditor((state) => state.applyEdit);
+  const { switchUnits } = useEditorActions();
   const pickerWidth = Math.max(96, 72 * useFontScale());
   return (
     <View style={styles.header}>
@@ -27,17 +33,70 @@ export function CalculatorHeader() {
         accessibilityLabel="Back"
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="headerTitle" numberOfLines={1} style={styles.title}>
-        {name}
-      </AppText>
+      <ProjectTitle />
+      <UndoButton />
       <SegmentedPicker
         accessibilityLabel="Units"
         options={UNITS_OPTIONS}
         value={units}
-        onChange={(value) => applyEdit((project) => ({ ...project, units: value }))}
+        onChange={switchUnits}
         style={{ width: pickerWidth }}
       />
     </View>
+  );
+}
+
+function ProjectTitle() {
+  const name = useEditor((state) => state.session.project.name);
+  const { activateField, applyEdit } = useEditorActions();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const closeDialog = () => setIsRenaming(false);
+
+  function openDialog() {
+    activateField(null);
+    setIsRenaming(true);
+  }
+
+  function renameProject(newName: string) {
+    applyEdit('Rename', (project) => ({ ...project, name: newName }));
+    closeDialog();
+  }
+
+  return (
+    <>
+      <FadingPressable
+        accessibilityLabel={name}
+        accessibilityHint="Renames the project"
+        onPress={openDialog}
+        style={styles.title}
+      >
+        <AppText variant="headerTitle" numberOfLines={1} style={styles.titleText}>
+          {name}
+        </AppText>
+        <Icon name="pencil" size={13} color="mutedText" />
+      </FadingPressable>
+      {isRenaming && (
+        <BottomDialog onRequestClose={closeDialog} isClosedByScrim={false}>
+          <RenameForm projectName={name} onSave={renameProject} onCancel={closeDialog} />
+        </BottomDialog>
+      )}
+    </>
+  );
+}
+
+function UndoButton() {
+  const isEnabled = useEditor((state) => canUndo(state.session));
+  const { undoEdit } = useEditorActions();
+  return (
+    <RoundButton
+      icon="arrow-undo-outline"
+      isFilled={false}
+      isRepeatable
+      accessibilityLabel="Undo"
+      disabled={!isEnabled}
+      onPress={() => showToast({ icon: 'arrow-undo', text: `Undid: ${undoEdit()}` })}
+      style={styles.undo}
+    />
   );
 }
 
@@ -45,9 +104,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingVertical: 4,
     paddingLeft: 2,
     paddingRight: SPACING.margin,
   },
-  title: { flex: 1, marginRight: 10 },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleText: { flexShrink: 1 },
+  undo: { marginRight: 4 },
 });

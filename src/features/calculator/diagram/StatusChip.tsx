@@ -1,73 +1,85 @@
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { resultStyles } from '@/components/form/ResultSection';
 import { AppText } from '@/components/ui/AppText';
+import { FadingPressable } from '@/components/ui/FadingPressable';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { BUILDING_CODES } from '@/domain/codes/buildingCodes';
+import { Prose } from '@/components/ui/Prose';
+import { STATUS_APPEARANCES } from '@/components/ui/statusAppearance';
 import { getFailingRules } from '@/domain/codes/checks';
+import { hasLocalLimits } from '@/domain/codes/localLimits';
 import type { Size } from '@/domain/geometry';
-import { findFieldWithShownFailure } from '@/domain/input/editSession';
-import { LENGTH_FIELDS } from '@/domain/project/lengthFields';
+import { FIELDS, type FieldId } from '@/domain/input/fields';
+import { listFieldsWithShownFailure } from '@/domain/input/sessionQueries';
+import { toSpokenText } from '@/domain/length/measurementText';
+import type { LengthFormat } from '@/domain/length/units';
+import { isLengthField } from '@/domain/project/lengthFields';
+import { getVerdict, type Verdict } from '@/domain/report/verdict';
 import { getCheckedHeadroomMm } from '@/domain/stair/stairQueries';
 import type { Stair } from '@/domain/stair/types';
-import { createStyleHook, MIN_TOUCH_TARGET, RADII } from '@/lib/theme';
-import { useEditor } from '@/store/storeHooks';
-import { STATUS_APPEARANCES } from '../results/statusAppearance';
+import { createStyleHook, RADII } from '@/lib/theme';
+import type { EditorSlice } from '@/store/editorStore';
+import {
+  selectDisplayedStair,
+  useEditor,
+  useEditorActions,
+  useIsResultStale,
+  useLengthFormat,
+} from '@/store/storeHooks';
+import { useShowPage, type ScrollTargetId } from '../pageStore';
 
 /** The chip lies on the drawing, so its text grows only this much with the system size. */
 const MAX_FONT_SCALE = 1.3;
+const CHIP_WIDTH = 156;
+const LINE_HEIGHT = 18;
+
+interface ChipContent {
+  kind: Verdict['kind'];
+  text: string;
+  note: string | null;
+  /** The field, or the part of a page, that the chip leads to. */
+  invalidFieldId: FieldId | null;
+  scrollTargetId: ScrollTargetId;
+}
 
 /** The corner of the diagram that the chip covers, which dimension labels must avoid. */
 export function measureStatusChip(stair: Stair, fontScale: number): Size {
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
-  return { width: 154 * scale, height: (isHeadroomChecked(stair) ? 34 : 53) * scale };
+  const extraLineCount =
+    Number(getCheckedHeadroomMm(stair) === null) + Number(hasLocalLimits(stair.code));
+  return { width: CHIP_WIDTH * scale, height: (35 + extraLineCount * LINE_HEIGHT) * scale };
 }
 
-/** Sums up the checks and leads to them, or names an invalid field and leads to that. */
-export function StatusChip({ stair, onShowChecks }: { stair: Stair; onShowChecks: () => void }) {
-  const invalidFieldId = useEditor((state) => findFieldWithShownFailure(state.session));
-  const activateField = useEditor((state) => state.activateField);
-  if (invalidFieldId) {
-    const text = `Check ${LENGTH_FIELDS[invalidFieldId].label.toLowerCase()}`;
-    return (
-      <Chip status="fail" text={text} note={null} onPress={() => activateField(invalidFieldId)} />
-    );
+/** Gives the verdict and leads to its cause, or names an invalid field and leads to that. */
+export function StatusChip({ isCompact }: { isCompact: boolean }) {
+  const styles = useStyles();
+  const format = useLengthFormat();
+  const showPage = useShowPage();
+  const { activateField } = useEditorActions();
+  const isStale = useIsResultStale();
+  const content = useEditor(useShallow((state) => selectChipContent(state, format)));
+  if (!content) return null;
+
+  const { kind, text, note, invalidFieldId, scrollTargetId } = content;
+  const { icon, color, fill } = STATUS_APPEARANCES[kind];
+  function showCause() {
+    if (invalidFieldId) activateField(invalidFieldId);
+    else showPage(scrollTargetId === 'availableRun' ? 'site' : 'stair', scrollTargetId);
   }
 
-  const failureCount = getFailingRules(stair.checks).length;
-  const failureText = failureCount === 1 ? '1 check fails' : `${failureCount} checks fail`;
   return (
-    <Chip
-      status={failureCount > 0 ? 'fail' : 'pass'}
-      text={failureCount > 0 ? failureText : `Passes ${BUILDING_CODES[stair.input.codeId].name}`}
-      note={isHeadroomChecked(stair) ? null : 'Headroom not checked'}
-      onPress={onShowChecks}
-    />
-  );
-}
-
-interface ChipProps {
-  status: 'pass' | 'fail';
-  text: string;
-  note: string | null;
-  onPress: () => void;
-}
-
-function Chip({ status, text, note, onPress }: ChipProps) {
-  const styles = useStyles();
-  const { icon, color } = STATUS_APPEARANCES[status];
-  return (
-    <Touchable
-      accessibilityLabel={note ? `${text}, ${note}` : text}
-      onPress={onPress}
-      style={styles.target}
+    <FadingPressable
+      accessibilityLabel={toSpokenText(note ? `${text}, ${note}` : text).replace('\n', ' ')}
+      onPress={showCause}
+      style={[styles.target, isStale && !invalidFieldId && resultStyles.stale]}
     >
-      <View style={[styles.chip, styles[status]]}>
+      <View style={[styles.chip, styles[fill]]}>
         <Icon name={icon} size={16} color={color} />
-        <AppText variant="detailBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Prose variant="detailBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {text}
-        </AppText>
+        </Prose>
       </View>
-      {note !== null && (
+      {note !== null && !isCompact && (
         <AppText
           variant="toolLabel"
           color="mutedText"
@@ -77,22 +89,32 @@ function Chip({ status, text, note, onPress }: ChipProps) {
           {note}
         </AppText>
       )}
-    </Touchable>
+    </FadingPressable>
   );
 }
 
-function isHeadroomChecked(stair: Stair): boolean {
-  return getCheckedHeadroomMm(stair) !== null;
+function selectChipContent(state: EditorSlice, format: LengthFormat): ChipContent | null {
+  const stair = selectDisplayedStair(state);
+  const [invalidFieldId] = listFieldsWithShownFailure(state.session).filter(isLengthField);
+  if (invalidFieldId) {
+    const text = `Check ${FIELDS[invalidFieldId].label.toLowerCase()}`;
+    return { kind: 'failure', text, note: null, invalidFieldId, scrollTargetId: 'riser' };
+  }
+  if (!stair) return null;
+
+  const { kind, chipText } = getVerdict(stair, format);
+  return {
+    kind,
+    text: chipText,
+    note: getCheckedHeadroomMm(stair) === null ? 'Headroom not checked' : null,
+    invalidFieldId: null,
+    scrollTargetId:
+      kind === 'warning' ? 'availableRun' : (getFailingRules(stair.checks)[0] ?? 'riser'),
+  };
 }
 
 const useStyles = createStyleHook((palette) => ({
-  target: {
-    position: 'absolute',
-    alignItems: 'flex-start',
-    minHeight: MIN_TOUCH_TARGET,
-    paddingTop: 9,
-    paddingLeft: 9,
-  },
+  target: { position: 'absolute', alignItems: 'flex-start', paddingTop: 9, paddingLeft: 9 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,10 +122,11 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: 3,
     paddingLeft: 6,
     paddingRight: 10,
-    borderRadius: RADII.capsule,
+    borderRadius: RADII.field,
   },
-  pass: { backgroundColor: palette.passFill },
-  fail: { backgroundColor: palette.failFill },
+  passFill: { backgroundColor: palette.passFill },
+  failFill: { backgroundColor: palette.failFill },
+  warningFill: { backgroundColor: palette.warningFill },
   note: {
     marginTop: 4,
     marginLeft: 2,

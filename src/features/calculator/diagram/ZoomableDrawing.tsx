@@ -1,35 +1,36 @@
-import { createContext } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { DrawingView } from '@/components/shared/DrawingView';
 import { useLabelTap } from '@/components/shared/useLabelTap';
 import { RoundButton } from '@/components/ui/RoundButton';
 import type { Drawing } from '@/domain/drawing/drawing';
 import type { Viewport } from '@/domain/drawing/viewport';
+import type { Size } from '@/domain/geometry';
 import { createStyleHook } from '@/lib/theme';
-import { useRequiredContext } from '@/lib/useRequiredContext';
 import { GridPaper } from './GridPaper';
 import { useZoomGestures } from './useZoomGestures';
 
-interface ZoomableDrawingProps {
-  drawing: Drawing;
-
-  accessibilityLabel: string;
+export interface DrawingLayerProps {
+  /** Null for the whole drawing without labels, which fills what a gesture uncovers. */
+  viewport: Viewport | null;
+  /** Receives the drawing, for taps to be tested against. */
+  drawingRef?: Ref<Drawing>;
 }
 
-/** Carries the drawing past the zoom gesture, which a keystroke would otherwise attach again. */
-const DrawingContext = createContext<Drawing | null>(null);
+interface ZoomableDrawingProps {
+  frame: Size;
+  renderDrawing: (props: DrawingLayerProps) => ReactNode;
+}
 
-export function ZoomableDrawing({ drawing, accessibilityLabel }: ZoomableDrawingProps) {
+export function ZoomableDrawing({ frame, renderDrawing }: ZoomableDrawingProps) {
   const styles = useStyles();
-  const frame = { width: drawing.width, height: drawing.height };
   const { viewport, zoomGesture, liveStyle, resetZoom } = useZoomGestures(frame);
-  const { frameRef, tapGesture } = useLabelTap(drawing, viewport);
+  const { frameRef, drawingRef, tapGesture } = useLabelTap(viewport);
   const isZoomed = viewport.zoom > 1;
 
   // This undoes the live transform as of the last commit. It is rendered together with the
-  // `viewBox`, so the two never disagree, and at rest the sharp layer is not scaled at all.
+  // `viewBox`, so the two never disagree, and at rest the viewport layer is not scaled at all.
   const inverseStyle = {
     transform: [
       { scale: 1 / viewport.zoom },
@@ -40,29 +41,15 @@ export function ZoomableDrawing({ drawing, accessibilityLabel }: ZoomableDrawing
 
   return (
     <>
-      <GestureDetector gesture={tapGesture}>
-        <View
-          ref={frameRef}
-          collapsable={false}
-          accessible
-          role="img"
-          accessibilityLabel={accessibilityLabel}
-        >
-          <DrawingContext value={drawing}>
-            <GestureDetector gesture={zoomGesture}>
-              <View collapsable={false} style={frame}>
-                <Animated.View style={[styles.layer, liveStyle]}>
-                  {isZoomed && <BackgroundLayer />}
-                  <View style={[styles.layer, styles.viewportLayer, inverseStyle]}>
-                    <GridPaper {...frame} />
-                    <View>
-                      <ViewportLayer viewport={viewport} />
-                    </View>
-                  </View>
-                </Animated.View>
-              </View>
-            </GestureDetector>
-          </DrawingContext>
+      <GestureDetector gesture={Gesture.Race(zoomGesture, tapGesture)}>
+        <View ref={frameRef} collapsable={false} style={frame}>
+          <Animated.View style={[styles.layer, liveStyle]}>
+            {isZoomed && renderDrawing({ viewport: null })}
+            <View style={[styles.layer, styles.viewportLayer, inverseStyle]}>
+              <GridPaper {...frame} />
+              {renderDrawing({ viewport, drawingRef })}
+            </View>
+          </Animated.View>
         </View>
       </GestureDetector>
       {isZoomed && (
@@ -74,24 +61,6 @@ export function ZoomableDrawing({ drawing, accessibilityLabel }: ZoomableDrawing
         />
       )}
     </>
-  );
-}
-
-function ViewportLayer({ viewport }: { viewport: Viewport }) {
-  return (
-    <DrawingView
-      drawing={useRequiredContext(DrawingContext, 'DrawingContext')}
-      viewport={viewport}
-    />
-  );
-}
-
-/** The whole drawing, scaled as a view. It fills what a gesture uncovers around the sharp layer. */
-function BackgroundLayer() {
-  return (
-    <DrawingView
-      drawing={{ ...useRequiredContext(DrawingContext, 'DrawingContext'), labels: [] }}
-    />
   );
 }
 

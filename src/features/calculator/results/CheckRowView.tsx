@@ -4,14 +4,24 @@ import { AppText } from '@/components/ui/AppText';
 import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Prose } from '@/components/ui/Prose';
+import { STATUS_APPEARANCES } from '@/components/ui/statusAppearance';
 import { NO_VALUE } from '@/domain/report/cutRows';
 import { STATUS_LABELS, type CheckRow } from '@/domain/report/describeCheck';
 import { useIsTextLarge } from '@/lib/layoutHooks';
 import { FIGURE_SIZES } from '@/lib/theme';
-import { STATUS_APPEARANCES } from './statusAppearance';
 
-export function CheckRowView({ rule, label, value, limit, status, note }: CheckRow) {
-  const { icon, color } = STATUS_APPEARANCES[status];
+export function CheckRowView({
+  rule,
+  label,
+  value,
+  limit: range,
+  clause,
+  isLocal,
+  status,
+  note,
+}: CheckRow) {
+  const limit = isLocal ? `${range} · ${clause}` : range;
+  const { icon, color } = STATUS_APPEARANCES[status === 'fail' ? 'failure' : status];
   const isTextLarge = useIsTextLarge();
   const description = [`${label} check`, value, limit, STATUS_LABELS[status], note]
     .filter(Boolean)

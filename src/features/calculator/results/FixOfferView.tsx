@@ -1,23 +1,40 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Prose } from '@/components/ui/Prose';
-import type { Fix, FixOffer } from '@/domain/fixes/fixes';
+import type { Fix, FixContext, FixOffer } from '@/domain/fixes/fixOffer';
 import { useServices } from '@/services/ServicesContext';
-import { useEditor, useIsResultCurrent } from '@/store/storeHooks';
+import {
+  useDisplayedStair,
+  useEditor,
+  useEditorActions,
+  useIsResultCurrent,
+  useLengthFormat,
+} from '@/store/storeHooks';
 
-export function FixOfferView({ fix, note }: FixOffer) {
+interface FixOfferViewProps {
+  /** Returns the offer for the displayed stair, or null if there is nothing to offer. */
+  findOffer: (context: FixContext) => FixOffer | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function FixOfferView({ findOffer, style }: FixOfferViewProps) {
   const { haptics } = useServices();
-  const applyEdit = useEditor((state) => state.applyEdit);
+  const { applyEdit } = useEditorActions();
+  const project = useEditor((state) => state.session.displayedProject);
+  const stair = useDisplayedStair();
+  const format = useLengthFormat();
   const isCurrent = useIsResultCurrent();
-  if (!fix && note === null) return null;
+  const offer = stair && findOffer({ project, stair, format });
+  if (!offer || (!offer.fix && offer.note === null)) return null;
+  const { fix, note } = offer;
 
-  function applyFix({ edit }: Fix) {
+  function applyFix({ label, edit }: Fix) {
     haptics.signalFix();
-    applyEdit(edit);
+    applyEdit(label, edit);
   }
 
   return (
-    <View style={styles.offer}>
+    <View style={[styles.offer, style]}>
       {fix && (
         <Button
           variant="tonal"
@@ -31,6 +48,11 @@ export function FixOfferView({ fix, note }: FixOffer) {
   );
 }
 
+export const offerStyles = StyleSheet.create({
+  inRow: { paddingBottom: 12 },
+  inNotice: { paddingTop: 6 },
+});
+
 const styles = StyleSheet.create({
-  offer: { gap: 6, paddingBottom: 12 },
+  offer: { gap: 6 },
 });
