@@ -148,6 +148,6 @@ test('12: a stringer of 11.2 ft needs a 12 ft 2×12', async () => {
   await launchApp();
   await createStair('73 1/2', '11');
   await pressButton('Lumber');
-  expect(screen.getByText('134 5/16" needed')).toBeOnTheScreen();
+  expect(screen.getByText(/^134\s5\/16" ×/)).toBeOnTheScreen();
   expect(screen.getByText('12 ft 2×12')).toBeOnTheScreen();
 });

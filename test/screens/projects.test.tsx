@@ -10,6 +10,7 @@ import {
   getField,
   getProjectRow,
   launchApp,
+  openSettings,
   pressButton,
   pressElement,
   relaunchApp,
@@ -86,8 +87,14 @@ describe('the project list', () => {
     expect(row.props.accessibilityActions.map((action) => action.label)).toEqual([
       'Duplicate',
       'Rename',
+      'Send project',
       'Delete',
     ]);
+  });
+
+  test('deletes through a screen reader action', async () => {
+    await launchApp([createTestProject()]);
+    const row = getProjectRow('Basement');
     fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     expect(await screen.findByText('No stairs yet')).toBeOnTheScreen();
   });
@@ -141,7 +148,7 @@ describe('the project list', () => {
 describe('settings', () => {
   test('the default code and units apply to a new project after a relaunch', async () => {
     const services = await launchApp();
-    await pressElement(screen.getByLabelText('Settings'));
+    await openSettings();
     await selectSegment('Default code', 'NCC');
     await selectSegment('Default units', 'Metric');
     await advanceTime(500);
@@ -152,7 +159,7 @@ describe('settings', () => {
 
   test('the precision applies to an existing project', async () => {
     await launchApp([createTestProject({ totalRiseMm: 2451.1 })]);
-    await pressElement(screen.getByLabelText('Settings'));
+    await openSettings();
     await selectSegment('Fraction precision', '1/8');
     await pressElement(screen.getByLabelText('Projects'));
     await pressElement(getProjectRow('Basement'));
@@ -164,7 +171,7 @@ describe('settings', () => {
     ['Disclaimer', /^A planning aid, not an approval/],
   ])('%s opens its page', async (name, text) => {
     await launchApp();
-    await pressElement(screen.getByLabelText('Settings'));
+    await openSettings();
     await pressButton(name);
     expect(screen.getByText(text)).toBeOnTheScreen();
   });

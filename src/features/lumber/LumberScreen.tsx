@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { RowNote } from '@/components/form/FormRow';
 import { HelpTarget } from '@/components/shared/HelpTarget';
+import { ShareTextButton } from '@/components/shared/ShareTextButton';
 import { SheetScreen } from '@/components/shared/SheetScreen';
 import { StairNotices } from '@/components/shared/StairNotices';
 import { AppText } from '@/components/ui/AppText';
@@ -8,42 +10,58 @@ import { Figure } from '@/components/ui/Figure';
 import { NoticeList } from '@/components/ui/Notice';
 import { Prose } from '@/components/ui/Prose';
 import { ScrollColumn } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { listLumberAdvisories } from '@/domain/report/advisories';
-import { getCutRows, type CutRow } from '@/domain/report/cutRows';
-import { listLumberRows, type LumberRow } from '@/domain/report/lumberList';
-import { hasStringer } from '@/domain/stair/stairQueries';
+import { LANDING_KEYS, listCutRows, type CutRow } from '@/domain/report/cutRows';
+import { listBuyRows, listCutPartRows, type CutPartRow } from '@/domain/report/lumberList';
+import { getHeaderContactAdvisory, getOverhangAdvisory } from '@/domain/report/siteReport';
 import { FIGURE_SIZES } from '@/lib/theme';
 import { useCurrentStair, useLengthFormat } from '@/store/storeHooks';
-import { StockPanel } from './StockPanel';
+import { BuyPanel } from './BuyPanel';
 
 export function LumberScreen() {
   const stair = useCurrentStair();
   const format = useLengthFormat();
+  const buyRows = listBuyRows(stair, format);
   return (
-    <SheetScreen title="Lumber">
+    <SheetScreen title="Lumber" action={<ShareTextButton />}>
       <ScrollColumn>
         <StairNotices stair={stair} format={format} />
-        {hasStringer(stair) && <StockPanel stair={stair} format={format} />}
-        <RowGroup>
-          {listLumberRows(stair, format).map((row) => (
-            <PieceRow key={row.helpKey} {...row} />
-          ))}
-        </RowGroup>
-        {hasStringer(stair) && (
-          <RowGroup>
-            <TotalRow {...getCutRows(stair, format).totalRun} />
-          </RowGroup>
+        {buyRows.length > 0 && (
+          <>
+            <BuyPanel rows={buyRows} />
+            <Section title="To cut">
+              <RowGroup>
+                {listCutPartRows(stair, format).map((row) => (
+                  <PartRow key={row.helpKey} {...row} />
+                ))}
+              </RowGroup>
+            </Section>
+          </>
         )}
-        <NoticeList advisories={listLumberAdvisories(stair, format)} />
+        <Section title="Where it lands, from the header">
+          <RowGroup>
+            {listCutRows(stair, ['totalRun', ...LANDING_KEYS], format).map((row) => (
+              <DistanceRow key={row.helpKey} {...row} />
+            ))}
+          </RowGroup>
+        </Section>
+        <NoticeList
+          advisories={[
+            getOverhangAdvisory(stair, format),
+            getHeaderContactAdvisory(stair, format),
+            ...listLumberAdvisories(stair, format),
+          ]}
+        />
       </ScrollColumn>
     </SheetScreen>
   );
 }
 
-function PieceRow({ helpKey, count, label, detail }: LumberRow) {
+function PartRow({ helpKey, count, label, detail }: CutPartRow) {
   return (
     <HelpTarget helpKey={helpKey} label={`${count} ${label}, ${detail}`} style={styles.row}>
-      <Figure size={FIGURE_SIZES.large} style={styles.count}>
+      <Figure size={FIGURE_SIZES.medium} style={styles.count}>
         {String(count)}
       </Figure>
       <View style={styles.description}>
@@ -56,30 +74,26 @@ function PieceRow({ helpKey, count, label, detail }: LumberRow) {
   );
 }
 
-function TotalRow({ helpKey, label, value, detail }: CutRow) {
+function DistanceRow({ helpKey, label, value, detail }: CutRow) {
   return (
     <HelpTarget
       helpKey={helpKey}
       label={`${label}, ${value}`}
-      style={[styles.row, styles.totalRow]}
+      style={[styles.row, styles.distanceRow]}
     >
-      <AppText variant="rowTitle" style={styles.totalLabel}>
-        {label}
-      </AppText>
-      <Figure size={FIGURE_SIZES.medium}>{value}</Figure>
-      {detail !== null && (
-        <Prose variant="detail" color="mutedText">
-          {detail}
-        </Prose>
-      )}
+      <View style={styles.distanceLabel}>
+        <AppText variant="rowTitle">{label}</AppText>
+        {detail !== null && <RowNote>{detail}</RowNote>}
+      </View>
+      <Figure size={18}>{value}</Figure>
     </HelpTarget>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 12 },
-  count: { minWidth: 42 },
+  count: { minWidth: 36 },
   description: { flex: 1, gap: 1 },
-  totalRow: { flexWrap: 'wrap' },
-  totalLabel: { flexGrow: 1 },
+  distanceRow: { flexWrap: 'wrap', paddingVertical: 10 },
+  distanceLabel: { flexGrow: 1 },
 });

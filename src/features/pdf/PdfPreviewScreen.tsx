@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ShareTextButton } from '@/components/shared/ShareTextButton';
 import { SheetScreen } from '@/components/shared/SheetScreen';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -8,20 +9,23 @@ import { MessageView } from '@/components/ui/MessageView';
 import { createPdfDocument } from '@/domain/pdf/createPdfDocument';
 import { RADII, usePalette } from '@/lib/theme';
 import { useServices } from '@/services/ServicesContext';
-import { useCurrentStair, useEditor, useLengthFormat } from '@/store/storeHooks';
+import { useCurrentStair, useEditor, useLengthFormat, useSetting } from '@/store/storeHooks';
 import { usePdfExport } from './usePdfExport';
 
 export function PdfPreviewScreen() {
   const { DocumentViewer } = useServices();
   const palette = usePalette();
-  const projectName = useEditor((state) => state.session.project.name);
+  const { name, siteAddress, notes } = useEditor((state) => state.session.project);
+  const preparedBy = useSetting('preparedBy');
   const stair = useCurrentStair();
   const format = useLengthFormat();
-  const [document] = useState(() => createPdfDocument(projectName, stair, format, new Date()));
+  const [document] = useState(() =>
+    createPdfDocument({ name, siteAddress, notes, preparedBy }, stair, format, new Date()),
+  );
   const { uri, hasFailed, shareFile, printFile } = usePdfExport(document);
 
   return (
-    <SheetScreen title="PDF preview">
+    <SheetScreen title="PDF preview" action={<ShareTextButton />}>
       <View style={styles.viewer}>
         {uri !== null && <DocumentViewer uri={uri} document={document} />}
         {uri === null && hasFailed && (

@@ -90,7 +90,6 @@ export function ProjectList({
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.listContent}
           renderItem={({ item }) =>
             'reason' in item ? (
               <UnreadableProjectRow project={item} onDelete={onDeleteUnreadable} />
@@ -115,6 +114,4 @@ const useStyles = createStyleHook((palette) => ({
   header: { gap: 12, paddingVertical: 8 },
   search: { backgroundColor: palette.recessed },
   count: { marginLeft: 4 },
-  // Lets the last row scroll clear of the floating New project button.
-  listContent: { paddingBottom: 96 },
 }));

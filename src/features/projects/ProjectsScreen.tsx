@@ -1,21 +1,20 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { BottomDialog } from '@/components/shared/BottomDialog';
 import { DrawingView } from '@/components/shared/DrawingView';
+import { RenameForm } from '@/components/shared/RenameForm';
 import { SaveFailureBanner } from '@/components/shared/SaveFailureBanner';
 import { SettingsFailureNotice } from '@/components/shared/SettingsFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { MessageView } from '@/components/ui/MessageView';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, screenStyles } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { createPlaceholderDrawing } from '@/domain/drawing/createPlaceholderDrawing';
-import { useAppSize, useContentWidth } from '@/lib/layoutHooks';
 import { SPACING } from '@/lib/theme';
 import { useProjectList } from '@/store/storeHooks';
-import { BottomDialog } from './BottomDialog';
 import { ProjectList } from './ProjectList';
 import { ProjectMenu } from './ProjectMenu';
 import { ReadFailureNotice } from './ReadFailureNotice';
-import { RenameForm } from './RenameForm';
 import { useProjectCommands } from './useProjectCommands';
 
 const EMPTY_LIST_DRAWING = createPlaceholderDrawing({ width: 232, height: 132 }, 6);
@@ -36,7 +35,6 @@ export function ProjectsScreen() {
     renameProject,
     confirmDeletion,
   } = useProjectCommands();
-  const buttonMargin = (useAppSize().width - useContentWidth()) / 2;
   const newProjectButton = (
     <Button variant="capsule" icon="add" label="New project" onPress={createProject} />
   );
@@ -62,7 +60,7 @@ export function ProjectsScreen() {
             onAction={runAction}
             onDeleteUnreadable={confirmDeletion}
           />
-          <View style={[styles.floatingButton, { right: buttonMargin }]}>{newProjectButton}</View>
+          <View style={[screenStyles.column, styles.buttonBar]}>{newProjectButton}</View>
         </>
       )}
       {dialog && (
@@ -88,5 +86,5 @@ export function ProjectsScreen() {
 }
 
 const styles = StyleSheet.create({
-  floatingButton: { position: 'absolute', bottom: SPACING.margin },
+  buttonBar: { paddingVertical: SPACING.betweenCards },
 });

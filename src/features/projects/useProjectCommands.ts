@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showToast } from '@/components/shared/ToastHost';
+import { encodeBackup } from '@/domain/backup/backupFile';
+import { createFileName } from '@/domain/project/createFileName';
 import type { Project } from '@/domain/project/project';
 import type { ProjectSummary } from '@/domain/project/projectSummary';
 import { useServices } from '@/services/ServicesContext';
@@ -16,7 +18,7 @@ interface OpenDialog {
 /** What the user can do from the project list, and the dialog that is open for it. */
 export function useProjectCommands() {
   const navigation = useNavigation();
-  const { dialogs, haptics } = useServices();
+  const { dialogs, haptics, sharing } = useServices();
   const { projectList, settings, editProject } = useAppStores();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
 
@@ -41,6 +43,14 @@ export function useProjectCommands() {
     showToast({ icon: 'alert-circle', text: `Couldn't read “${name}” to duplicate it` });
   }
 
+  async function sendProject({ id, name }: ProjectSummary) {
+    const showFailure = () => showToast({ icon: 'alert-circle', text: `Couldn't send “${name}”` });
+    const project = await projectList.getState().readProject(id);
+    if (!project) return showFailure();
+    const text = encodeBackup({ projects: [project] }, new Date());
+    await sharing.shareJsonFile(createFileName(name, 'json'), text).catch(showFailure);
+  }
+
   async function confirmDeletion({ id, name }: Pick<ProjectSummary, 'id' | 'name'>) {
     if (!(await dialogs.confirmDeletion(`Delete “${name}”?`, "This can't be undone."))) return;
     haptics.signalDeletion();
@@ -50,6 +60,7 @@ export function useProjectCommands() {
   function runAction(name: ProjectActionName, summary: ProjectSummary) {
     setDialog(name === 'rename' ? { kind: 'rename', summary } : null);
     if (name === 'duplicate') duplicateProject(summary);
+    if (name === 'send') sendProject(summary);
     if (name === 'delete') confirmDeletion(summary);
   }
 

@@ -1,23 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Prose } from '@/components/ui/Prose';
+import { screenStyles } from '@/components/ui/Screen';
+import { STATUS_APPEARANCES } from '@/components/ui/statusAppearance';
 import type { LengthFormat } from '@/domain/length/units';
-import { getFailureAdvisory, listWarnings } from '@/domain/report/advisories';
+import { getDriftAdvisory } from '@/domain/marking/tapeMarks';
+import { listWarnings } from '@/domain/report/advisories';
 import { abbreviateSiteConditions } from '@/domain/report/siteReport';
+import { getVerdict, type Verdict } from '@/domain/report/verdict';
+import { hasStringer } from '@/domain/stair/stairQueries';
 import type { Stair } from '@/domain/stair/types';
-import { MIN_TOUCH_TARGET } from '@/lib/theme';
 
 /** The sheets' notices, shortened to leave the screen to the figures. */
 export function SawAlerts({ stair, format }: { stair: Stair; format: LengthFormat }) {
-  const failure = getFailureAdvisory(stair);
-  const warnings = listWarnings(stair, format).map((warning) => warning.title);
-  const siteSummary = abbreviateSiteConditions(stair.input, format);
+  const verdict = getVerdict(stair, format);
+  const drift = hasStringer(stair) ? getDriftAdvisory(stair, format) : null;
+  const warnings = [...listWarnings(stair, format), drift].flatMap(
+    (warning) => warning?.title ?? [],
+  );
+  const siteSummary = abbreviateSiteConditions(stair, format);
   return (
-    <View style={styles.alerts}>
-      {failure && <AlertLine kind="fail" text={failure.title} />}
+    <View style={screenStyles.fill}>
+      <AlertLine kind={verdict.kind} text={verdict.title} />
       {warnings.length > 0 && <AlertLine kind="warning" text={warnings.join(' · ')} />}
       {siteSummary !== null && (
-        <Prose variant="detail" color="mutedText">
+        <Prose variant="footnote" color="mutedText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {siteSummary}
         </Prose>
       )}
@@ -25,11 +32,19 @@ export function SawAlerts({ stair, format }: { stair: Stair; format: LengthForma
   );
 }
 
-function AlertLine({ kind, text }: { kind: 'fail' | 'warning'; text: string }) {
+const MAX_FONT_SCALE = 1.2;
+
+function AlertLine({ kind, text }: { kind: Verdict['kind']; text: string }) {
+  const { icon, color } = STATUS_APPEARANCES[kind];
   return (
-    <View role="alert" style={styles.line}>
-      <Icon name={kind === 'fail' ? 'close-circle' : 'warning'} size={18} color={kind} />
-      <Prose variant="detailBold" color={kind} style={styles.text}>
+    <View role={kind === 'pass' ? undefined : 'alert'} style={styles.line}>
+      <Icon name={icon} size={15} color={color} />
+      <Prose
+        variant="footnoteBold"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={screenStyles.fill}
+      >
         {text}
       </Prose>
     </View>
@@ -37,13 +52,5 @@ function AlertLine({ kind, text }: { kind: 'fail' | 'warning'; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  // The margin and the minimum height make room for the close button.
-  alerts: {
-    justifyContent: 'center',
-    gap: 4,
-    minHeight: MIN_TOUCH_TARGET,
-    marginLeft: MIN_TOUCH_TARGET + 12,
-  },
-  line: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
+  line: { flexDirection: 'row', gap: 5 },
 });

@@ -1,17 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Figure, fitFigureSize } from '@/components/ui/Figure';
-import { Prose } from '@/components/ui/Prose';
-import { formatCount } from '@/domain/length/formatLength';
 import type { LengthFormat } from '@/domain/length/units';
-import { getCutRows } from '@/domain/report/cutRows';
-import { listMarkRows } from '@/domain/report/markingGuide';
+import { getCutRow } from '@/domain/report/cutRows';
 import type { Stair } from '@/domain/stair/types';
-import { MarkStepper } from './MarkStepper';
-import { FIGURE_LINE_HEIGHT } from './sawLayout';
 
-/** A figure too wide at this size wraps its fraction onto a second line instead of shrinking. */
+/** A figure too wide at this size is set tighter, and then wraps its fraction, but never shrinks. */
 const MIN_SAW_FIGURE_SIZE = 72;
+const FIGURE_LINE_HEIGHT = 1.04;
 
 interface SawFiguresProps {
   stair: Stair;
@@ -21,33 +17,41 @@ interface SawFiguresProps {
 }
 
 export function SawFigures({ stair, format, width, maxFigureSize }: SawFiguresProps) {
-  const { tongue, blade, firstRiserCut } = getCutRows(stair, format);
-  const fittedSizes = [tongue, blade].map(({ value }) =>
-    fitFigureSize(value, width, maxFigureSize),
+  const tongue = getCutRow(stair, 'tongue', format).value;
+  const blade = getCutRow(stair, 'blade', format).value;
+  const fittedSize = Math.min(
+    ...[tongue, blade].map((value) => fitFigureSize(value, width, maxFigureSize)),
   );
-  const size = Math.max(MIN_SAW_FIGURE_SIZE, Math.min(...fittedSizes));
+  const size = Math.max(MIN_SAW_FIGURE_SIZE, fittedSize);
+  const isTight = [tongue, blade].some((value) => fitFigureSize(value, width, size) < size);
   return (
-    <View style={[styles.figures, { width }]}>
-      <SawFigure label="Tongue · Riser" value={tongue.value} size={size} />
-      <SawFigure label="Blade · Going" value={blade.value} size={size} />
-      <Prose color="mutedText">
-        {`${formatCount(stair.treadCount, 'step')} · first riser ${firstRiserCut.value} ${firstRiserCut.detail}`}
-      </Prose>
-      <MarkStepper rows={listMarkRows(stair, format)} width={width} />
+    <View style={styles.figures}>
+      <SawFigure label="Tongue · Riser" value={tongue} size={size} isTight={isTight} />
+      <SawFigure label="Blade · Going" value={blade} size={size} isTight={isTight} />
     </View>
   );
 }
 
-function SawFigure({ label, value, size }: { label: string; value: string; size: number }) {
+function SawFigure({
+  label,
+  value,
+  size,
+  isTight,
+}: {
+  label: string;
+  value: string;
+  size: number;
+  isTight: boolean;
+}) {
   return (
     <View accessible>
-      <AppText variant="caption" color="accent" style={styles.label}>
+      <AppText variant="caption" color="accent" allowFontScaling={false} style={styles.label}>
         {label}
       </AppText>
       <Figure
         size={size}
         allowFontScaling={false}
-        style={{ lineHeight: Math.ceil(size * FIGURE_LINE_HEIGHT) }}
+        style={[{ lineHeight: Math.ceil(size * FIGURE_LINE_HEIGHT) }, isTight && styles.tight]}
       >
         {value}
       </Figure>
@@ -56,6 +60,7 @@ function SawFigure({ label, value, size }: { label: string; value: string; size:
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: 6 },
+  figures: { gap: 2, paddingTop: 4 },
   label: { fontSize: 14, lineHeight: 18 },
+  tight: { letterSpacing: -0.085 * MIN_SAW_FIGURE_SIZE },
 });

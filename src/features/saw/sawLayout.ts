@@ -1,27 +1,17 @@
 import type { Size } from '@/domain/geometry';
 
-export const SAW_MARGIN = 16;
-export const SAW_GAP = 14;
-
-/** The labels, the step line and the mark stepper, which share a column with the two figures. */
-const DETAILS_HEIGHT = 196;
-export const FIGURE_LINE_HEIGHT = 1.08;
+/** The height of a figure, with the descent of a unit word, as a fraction of its size. */
+const FIGURE_HEIGHT = 1.2;
 const MAX_FIGURE_SIZE = 180;
+/** The widest figure, `10 15/16"`, at the smallest size. */
+const MIN_LANDSCAPE_FIGURES_WIDTH = 328;
+/** The labels and the buttons, which share the landscape column with the two figures. */
+const LANDSCAPE_DETAILS_HEIGHT = 106;
 
-/** The figures come first. The diagram takes the space that they leave. */
 export function getSawLayout({ width, height }: Size) {
   const isLandscape = width > height;
-  const contentWidth = width - 2 * SAW_MARGIN;
-  const figuresWidth = isLandscape
-    ? Math.min(contentWidth * 0.68, Math.max(358, contentWidth / 2))
-    : contentWidth;
-  const figuresHeight = isLandscape ? height : height * 0.58;
-  const maxFigureSize = Math.min(
-    MAX_FIGURE_SIZE,
-    Math.floor((figuresHeight - DETAILS_HEIGHT) / 2 / FIGURE_LINE_HEIGHT),
-  );
-  const diagram = isLandscape
-    ? { width: contentWidth - figuresWidth - SAW_GAP, height }
-    : { width: contentWidth, height: height - figuresHeight };
-  return { isLandscape, figuresWidth, maxFigureSize, diagram };
+  const figuresWidth = isLandscape ? Math.max(MIN_LANDSCAPE_FIGURES_WIDTH, width * 0.45) : width;
+  const figuresHeight = isLandscape ? height - LANDSCAPE_DETAILS_HEIGHT : height * 0.27;
+  const maxFigureSize = Math.min(MAX_FIGURE_SIZE, Math.floor(figuresHeight / 2 / FIGURE_HEIGHT));
+  return { isLandscape, figuresWidth, maxFigureSize };
 }

@@ -16,7 +16,7 @@ const CODE_ROWS = CODE_IDS.map((codeId) => ({
 const PRIVACY_ROWS = [
   {
     title: 'Everything stays on this phone',
-    text: 'Stairmark has no account, analytics or ads, and never goes online. A project leaves the phone only when you share or print its PDF. Removing the app removes your projects.',
+    text: 'Stairmark has no account, analytics or ads, and never goes online. A project leaves the phone only when you share, print or back it up. Removing the app removes your projects, so keep a backup.',
   },
 ];
 

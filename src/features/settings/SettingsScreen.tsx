@@ -5,18 +5,19 @@ import { SaveFailureBanner } from '@/components/shared/SaveFailureBanner';
 import { SettingsFailureNotice } from '@/components/shared/SettingsFailureNotice';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Prose } from '@/components/ui/Prose';
 import { Screen, ScrollColumn } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Section } from '@/components/ui/Section';
 import { SegmentedPicker } from '@/components/ui/SegmentedPicker';
-import { Touchable } from '@/components/ui/Touchable';
 import { BUILDING_CODES, describeCodeScope } from '@/domain/codes/buildingCodes';
 import { formatLength } from '@/domain/length/formatLength';
 import { FRACTION_DENOMINATORS, MM_PER_INCH, UNITS, UNITS_NAMES } from '@/domain/length/units';
 import { useFontScale } from '@/lib/layoutHooks';
 import { useAppStores, useSetting } from '@/store/storeHooks';
+import { ActionRow } from './ActionRow';
+import { BackupSection } from './BackupSection';
+import { PreparedByRow } from './PreparedByRow';
 
 const UNITS_OPTIONS = UNITS.map((units) => ({ value: units, label: UNITS_NAMES[units] }));
 const PRECISION_OPTIONS = FRACTION_DENOMINATORS.map((value) => ({ value, label: `1/${value}` }));
@@ -28,6 +29,10 @@ export function SettingsScreen() {
   const defaultCode = useSetting('defaultCode');
   const defaultUnits = useSetting('defaultUnits');
   const fractionDenominator = useSetting('fractionDenominator');
+  const localLimits = useSetting('localLimits');
+  const amendedCodes = CODE_OPTIONS.filter(({ value }) => value in localLimits).map(
+    ({ label }) => label,
+  );
   const fontScale = useFontScale();
 
   return (
@@ -60,9 +65,15 @@ export function SettingsScreen() {
                 style={[styles.picker, { width: 150 * fontScale }]}
               />
             </View>
+            <ActionRow
+              icon="business-outline"
+              label="Local limits"
+              detail={amendedCodes.length > 0 ? `Set for ${amendedCodes.join(', ')}` : 'None'}
+              onPress={() => navigation.navigate('LocalLimits', { scope: 'settings' })}
+            />
           </RowGroup>
         </Section>
-        <Section title="Display">
+        <Section title="Display and PDF">
           <RowGroup>
             <View style={styles.row}>
               <View>
@@ -79,12 +90,22 @@ export function SettingsScreen() {
                 style={[styles.picker, { width: 112 * fontScale }]}
               />
             </View>
+            <PreparedByRow />
           </RowGroup>
         </Section>
+        <BackupSection />
         <Section title="Stairmark">
           <RowGroup>
-            <LinkRow label="About" onPress={() => navigation.navigate('About')} />
-            <LinkRow label="Disclaimer" onPress={() => navigation.navigate('Disclaimer')} />
+            <ActionRow
+              icon="information-circle-outline"
+              label="About"
+              onPress={() => navigation.navigate('About')}
+            />
+            <ActionRow
+              icon="document-text-outline"
+              label="Disclaimer"
+              onPress={() => navigation.navigate('Disclaimer')}
+            />
           </RowGroup>
           <AppText variant="detail" color="mutedText" style={styles.footnote}>
             Your projects stay on this phone. No account, no tracking, no ads.
@@ -92,15 +113,6 @@ export function SettingsScreen() {
         </Section>
       </ScrollColumn>
     </Screen>
-  );
-}
-
-function LinkRow({ label, onPress }: { label: string; onPress: () => void }) {
-  return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.row}>
-      <AppText variant="rowTitle">{label}</AppText>
-      <Icon name="chevron-forward" size={18} color="mutedText" />
-    </Touchable>
   );
 }
 

@@ -3,8 +3,8 @@ import { HelpTarget } from '@/components/shared/HelpTarget';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
+import { MARK_TABLE_HEADINGS, type MarkRow } from '@/domain/marking/tapeMarks';
 import { NO_VALUE } from '@/domain/report/cutRows';
-import { MARK_TABLE_HEADINGS, type MarkRow } from '@/domain/report/markingGuide';
 import { FIGURE_SIZES } from '@/lib/theme';
 
 export function MarkTable({ rows }: { rows: MarkRow[] }) {
