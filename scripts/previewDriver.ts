@@ -13,7 +13,7 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
 }
 
 export function getField(page: Page, label: string): Locator {
-  return page.getByRole('textbox', { name: label, exact: true });
+  return page.getByRole('textbox', { name: new RegExp(`^${label}( \\(.*\\))?$`) });
 }
 
 export function getProjectRow(page: Page, name: string): Locator {
@@ -26,6 +26,22 @@ export function getDiagram(page: Page): Locator {
 
 export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
   await getButton(page, name).tap();
+}
+
+export async function openPage(
+  page: Page,
+  name: 'Stair' | 'Materials' | 'Site' | 'Settings' | 'Projects',
+): Promise<void> {
+  await page.getByRole('tab', { name }).tap();
+}
+
+/** Answers the file picker of Restore, in Settings. */
+export async function chooseBackupFile(page: Page, text: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Restore');
+  await (
+    await fileChooser
+  ).setFiles({ name: 'backup.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
 export async function tapKeys(page: Page, ...labels: string[]): Promise<void> {

@@ -1,9 +1,9 @@
 import { chromium, type Browser } from '@playwright/test';
 import type { Size } from '@/domain/geometry';
 import { getLaunchOptions } from '../chromium';
-import { launchPreview } from '../previewDriver';
 import { startPreviewServer } from '../previewServer';
-import { SCREEN_STATES, type ScreenState } from './states';
+import { reachState, type ScreenState } from './screenState';
+import { SCREEN_STATES } from './states';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 500;
@@ -21,10 +21,7 @@ async function captureState(browser: Browser, url: string, state: ScreenState, v
     isMobile: true,
     deviceScaleFactor: 2,
   });
-  await launchPreview(page, `${url}?fault=${state.fault ?? ''}`, state.projects);
-  for (const runStep of state.steps) await runStep(page);
-  if (state.isLandscape)
-    await page.setViewportSize({ width: viewport.height, height: viewport.width });
+  await reachState(page, url, state);
 
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
