@@ -1,6 +1,5 @@
 import type { Drawing } from '../drawing/drawing';
 import { html, type Markup } from './markup';
-import { DRAWING_WIDTH } from './printStyles';
 import { renderSvg } from './renderSvg';
 
 /**
@@ -14,6 +13,8 @@ export interface Block {
 
 /** The narrowest text area: A4, as WebKit prints it. */
 export const CONTENT_WIDTH_PX = 656;
+/** The widest text area: Letter, as WebKit prints it. Drawings scale with the text area. */
+export const MAX_CONTENT_WIDTH_PX = 678;
 export const COLUMN_GAP_PX = 22;
 export const COLUMN_WIDTH_PX = (CONTENT_WIDTH_PX - COLUMN_GAP_PX) / 2;
 
@@ -21,7 +22,7 @@ export const COLUMN_WIDTH_PX = (CONTENT_WIDTH_PX - COLUMN_GAP_PX) / 2;
 const FONT_SIZE_PX = 10.5;
 const LINE_HEIGHT = 1.3;
 const HEADING_HEIGHT_PX = 24;
-const ROW_PADDING_PX = 4;
+const ROW_PADDING_PX = 4.5;
 
 export function estimateTextHeightPx(
   text: string,
@@ -88,10 +89,10 @@ export function createTable(rows: TableRow[], wrappingWidthPx: number): Block {
   };
 }
 
-/** Drawings scale with the text area, which WebKit makes 22 px wider on Letter than on A4. */
-export function createDrawingBlock(drawing: Drawing): Block {
+/** `pageWidth` is the width of the text area, in the drawing's units. */
+export function createDrawingBlock(drawing: Drawing, pageWidth: number): Block {
   return {
     markup: renderSvg(drawing),
-    heightPx: (drawing.height * (CONTENT_WIDTH_PX + 22)) / DRAWING_WIDTH,
+    heightPx: (drawing.height * MAX_CONTENT_WIDTH_PX) / pageWidth,
   };
 }

@@ -5,11 +5,17 @@ import { getCutRow, MAIN_FIGURE_KEYS } from '../report/cutRows';
 import { hasStringer } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { clampValue } from '../tolerance';
-import { CONTENT_WIDTH_PX, createDrawingBlock, stackBlocks, type Block } from './blocks';
+import {
+  CONTENT_WIDTH_PX,
+  createDrawingBlock,
+  MAX_CONTENT_WIDTH_PX,
+  stackBlocks,
+  type Block,
+} from './blocks';
 import { createChecks, createLists } from './cutSheetPage';
 import { html } from './markup';
 import { createAlerts, createFigures, createNotes, createUserText } from './pageParts';
-import { DRAWING_WIDTH, type Paper } from './printStyles';
+import type { Paper } from './printStyles';
 import { createMarkTables, createSquareLayout } from './squarePage';
 
 /** Who and where the stair is for. Empty text is left out. */
@@ -27,9 +33,11 @@ export interface PageContent {
 
 /** WebKit prints a CSS pixel as about 0.8 pt, so it fits less on a page than Chromium does. */
 const POINTS_PER_PIXEL = 0.8;
-/** The top padding, the header and the footer. */
+/** The top padding, the header, the footer, and a line that refers to another page. */
 const PAGE_FRAME_HEIGHT_PX = 132;
-const ELEVATION_HEIGHT = { min: 250, max: 420 };
+/** The width that the elevation is laid out for, which prints its labels at the size of the notes. */
+const ELEVATION_WIDTH = 840;
+const ELEVATION_HEIGHT_PX = { min: 220, max: 400 };
 
 /**
  * Page 1 is the cut sheet and page 2 the square layout. A section that its page has no room for
@@ -43,19 +51,20 @@ export function composePages(
 ): PageContent[] {
   const pageHeightPx = paper.heightPt / POINTS_PER_PIXEL - PAGE_FRAME_HEIGHT_PX;
   const getFreeHeightPx = ({ blocks }: PageContent) => pageHeightPx - stackBlocks(blocks).heightPx;
-  const createElevation = (height: number) =>
-    createDrawingBlock(
-      createElevationDrawing(stair, format, { width: DRAWING_WIDTH, height }, 'print'),
-    );
+  function createElevation(heightPx: number): Block {
+    const height = Math.floor((heightPx * ELEVATION_WIDTH) / MAX_CONTENT_WIDTH_PX);
+    const size = { width: ELEVATION_WIDTH, height };
+    return createDrawingBlock(createElevationDrawing(stair, format, size, 'print'), size.width);
+  }
 
   const alerts = createAlerts(stair, format);
   const introduction = stackBlocks([
-    createUserText('Site address', job.siteAddress, CONTENT_WIDTH_PX),
-    createUserText('Prepared by', job.preparedBy, CONTENT_WIDTH_PX),
+    createUserText('Site address', job.siteAddress),
+    createUserText('Prepared by', job.preparedBy),
     alerts,
     createFigures(MAIN_FIGURE_KEYS.map((key) => getCutRow(stair, key, format))),
   ]);
-  const elevationSlot: Block = { markup: html``, heightPx: ELEVATION_HEIGHT.min };
+  const elevationSlot: Block = { markup: html``, heightPx: ELEVATION_HEIGHT_PX.min };
   const cutSheet = { caption: 'Stair cut sheet', blocks: [introduction, elevationSlot] };
   const squareLayout = {
     caption: 'Framing-square layout',
@@ -85,13 +94,13 @@ export function composePages(
   );
   placeSection('Cut list and lumber list', createLists(stair, format), cutSheet);
   placeSection('Code checks and reminders', createChecks(stair, format), cutSheet);
-  placeSection('Notes', createUserText('Notes', job.notes, CONTENT_WIDTH_PX), cutSheet);
+  placeSection('Notes', createUserText('Notes', job.notes), cutSheet);
 
-  const height = clampValue(
-    ELEVATION_HEIGHT.min + getFreeHeightPx(cutSheet),
-    ELEVATION_HEIGHT.min,
-    ELEVATION_HEIGHT.max,
+  const heightPx = clampValue(
+    ELEVATION_HEIGHT_PX.min + getFreeHeightPx(cutSheet),
+    ELEVATION_HEIGHT_PX.min,
+    ELEVATION_HEIGHT_PX.max,
   );
-  cutSheet.blocks[cutSheet.blocks.indexOf(elevationSlot)] = createElevation(Math.floor(height));
+  cutSheet.blocks[cutSheet.blocks.indexOf(elevationSlot)] = createElevation(heightPx);
   return pages;
 }

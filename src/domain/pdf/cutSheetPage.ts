@@ -65,14 +65,11 @@ export function createLists(stair: Stair, format: LengthFormat): Block {
       'Where it lands, from the header',
       createCutTable([...LANDING_KEYS, 'spareRun', 'minOpening']),
     ),
-    createNotes(
-      [
-        getSiteAdvisory(stair, format),
-        getOverhangAdvisory(stair, format),
-        ...listLumberAdvisories(stair, format),
-      ],
-      COLUMN_WIDTH_PX,
-    ),
+    ...[
+      getSiteAdvisory(stair, format),
+      getOverhangAdvisory(stair, format),
+      ...listLumberAdvisories(stair, format),
+    ].map((advisory) => createNotes([advisory], COLUMN_WIDTH_PX)),
   ];
   for (const block of siteBlocks) {
     const isCutColumnShorter =

@@ -6,6 +6,7 @@ import { hasStringer } from '../stair/stairQueries';
 import type { Stair } from '../stair/types';
 import { CONTENT_WIDTH_PX, estimateTextHeightPx, stackBlocks, type Block } from './blocks';
 import { html, renderProse, type Markup } from './markup';
+import { USER_TEXT_LABEL_WIDTH_PX } from './printStyles';
 
 const FIGURES_HEIGHT_PX = 66;
 const BANNER_PADDING_PX = 18;
@@ -53,11 +54,11 @@ export function createNotes(advisories: (Advisory | null)[], widthPx: number): B
 }
 
 /** The user's own text, with its line breaks. Returns null for empty text. */
-export function createUserText(label: string, text: string, widthPx: number): Block | null {
+export function createUserText(label: string, text: string): Block | null {
   if (text === '') return null;
   return {
-    markup: html`<p class="user-text"><span class="muted">${label}:</span> <bdi>${text}</bdi></p>`,
-    heightPx: 4 + estimateTextHeightPx(`${label}: ${text}`, widthPx),
+    markup: html`<p class="user-text"><span class="muted">${label}</span><bdi>${text}</bdi></p>`,
+    heightPx: 4 + estimateTextHeightPx(text, CONTENT_WIDTH_PX - USER_TEXT_LABEL_WIDTH_PX),
   };
 }
 

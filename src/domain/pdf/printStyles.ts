@@ -11,8 +11,7 @@ export interface Paper {
 export const LETTER_PAPER: Paper = { widthPt: 612, heightPt: 792, dateLocale: 'en-US' };
 export const A4_PAPER: Paper = { widthPt: 595, heightPt: 842, dateLocale: 'en-GB' };
 
-/** The width that drawings are laid out for. They scale to the width of the page. */
-export const DRAWING_WIDTH = 720;
+export const USER_TEXT_LABEL_WIDTH_PX = 72;
 
 const CSS_PIXELS_PER_POINT = 96 / 72;
 const PREVIEW_MARGIN_PX = 20;
@@ -82,7 +81,8 @@ p.warning, p.information { color: #141414; }
 .note { padding-top: 3px; font-size: 9.5px; }
 .lines, .user-text { white-space: pre-line; }
 .user-text { overflow-wrap: anywhere; }
-p.user-text { padding-top: 4px; }
+p.user-text { display: flex; padding-top: 4px; }
+p.user-text > span { flex: none; width: ${USER_TEXT_LABEL_WIDTH_PX}px; }
 td.heading { font-size: 8.5px; white-space: nowrap; color: ${mutedText}; }
 td.heading + td.heading { padding-left: 4px; }
 .pass { color: ${accent}; }

@@ -24,9 +24,10 @@ import {
 } from './blocks';
 import { html, renderProse } from './markup';
 import { createFigures, createNotes } from './pageParts';
-import { DRAWING_WIDTH } from './printStyles';
 
 const MARK_COLUMN_COUNT = 4;
+/** The width that drawings are laid out for. They scale to the width of the page. */
+const DRAWING_WIDTH = 720;
 const HALF_DRAWING_WIDTH = (DRAWING_WIDTH - COLUMN_GAP_PX) / 2;
 
 /** The square's settings and the marking steps. `stair` must have a stringer. */
@@ -44,7 +45,7 @@ export function createSquareLayout(stair: Stair, format: LengthFormat): Block {
     const textWidthPx = width === DRAWING_WIDTH ? CONTENT_WIDTH_PX : COLUMN_WIDTH_PX;
     return stackBlocks([
       createNotes([caption], textWidthPx),
-      createDrawingBlock(step.createDrawing({ width, height })),
+      createDrawingBlock(step.createDrawing({ width, height }), DRAWING_WIDTH),
     ]);
   }
   const createPair = (ids: MarkingStep['id'][], height: number) =>
