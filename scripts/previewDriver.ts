@@ -7,6 +7,8 @@ import { getProjectKey } from '@/services/storage/storageKeys';
 
 const TOUCH_MOVE_COUNT = 12;
 const RELEASE_DELAY_MS = 200;
+/** Longer than the tap guard covers the position of the previous tap. */
+const TOUCH_DELAY_MS = 400;
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -94,6 +96,7 @@ export async function dispatchTouchDrag(
       y: start.y + (end.y - start.y) * progress,
     }));
 
+  await page.waitForTimeout(TOUCH_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
     touchPoints: getTouchPoints(0),

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { LENGTH_FIELDS, type LengthFieldId } from '@/domain/project/lengthFields';
 import { describeFieldOutcome } from '@/domain/report/fieldOutcomes';
-import { useFontScale } from '@/lib/layoutHooks';
+import { useContentWidth, useFontScale } from '@/lib/layoutHooks';
 import { createStyleHook, FIGURE_SIZES, RADII } from '@/lib/theme';
 import {
   selectDisplayedStair,
@@ -27,7 +27,9 @@ interface LengthFieldRowProps {
   isOutcomeShown?: boolean;
 }
 
-const INPUT_WIDTH = 104;
+const MAX_INPUT_WIDTH = 104;
+/** On a narrow phone, the rest holds the label, the info button and the reset button. */
+const INPUT_WIDTH_SHARE = 0.3;
 const INPUT_PADDING = 10;
 
 export function LengthFieldRow({
@@ -44,7 +46,7 @@ export function LengthFieldRow({
     return stair && describeFieldOutcome(stair, fieldId, format);
   });
   const viewRef = useTrackedView(field.isActive);
-  const width = INPUT_WIDTH * useFontScale();
+  const width = Math.min(MAX_INPUT_WIDTH, useContentWidth() * INPUT_WIDTH_SHARE) * useFontScale();
   const { label, helpKey } = LENGTH_FIELDS[fieldId];
 
   const fixedNote = field.echo ?? (outcome === null ? note : null);

@@ -54,7 +54,7 @@ export function PrimaryFields({ width }: { width: number }) {
 interface FieldCardProps {
   field: LengthFieldView;
   label: string;
-  /** Shown after the value, if there is room. */
+  /** Shown after the value, if there is room. An echo without room replaces the heading. */
   note: string | null;
   width: number;
 }
@@ -72,9 +72,15 @@ function FieldCard({ field, label, note, width }: FieldCardProps) {
     <View style={[styles.field, { width }]}>
       <Card style={[field.isActive && styles.active, field.error !== null && styles.invalid]}>
         <View style={styles.heading}>
-          <AppText aria-hidden variant="caption" color="mutedText" style={styles.label}>
-            {label.replace('tread run', 'tread\u00a0run')}
-          </AppText>
+          {field.echo !== null && !isNoteShown ? (
+            <Prose variant="footnote" color="mutedText">
+              {field.echo}
+            </Prose>
+          ) : (
+            <AppText aria-hidden variant="caption" color="mutedText" style={styles.label}>
+              {label.replace('tread run', 'tread\u00a0run')}
+            </AppText>
+          )}
         </View>
         <View style={styles.value}>
           <LengthInput
