@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { BUILDING_CODES, type CodeId } from '@/domain/codes/buildingCodes';
 import {
   activateField,
   applyEdit,
@@ -23,17 +24,21 @@ import type { LengthFormat, Units } from '@/domain/length/units';
 import { calculateProjectStair } from '@/domain/project/calculateProjectStair';
 import type { LengthFieldId } from '@/domain/project/lengthFields';
 import type { Project, ProjectEdit } from '@/domain/project/project';
+import { applyCodeChange } from '@/domain/project/projectEdits';
 import type { Stair } from '@/domain/stair/types';
 
-/** After this pause, incomplete text such as `96 1/` gets its error, and covered results update. */
+/** After this pause, incomplete text such as `96 1/` gets its error. */
 export const TYPING_PAUSE_MS = 900;
 
 export interface EditorSlice {
   session: EditSession;
   /** Calculated from `session.displayedProject`. */
   stair: Stair | null;
-  /** True from a keystroke until a pause or any other edit. */
-  isTyping: boolean;
+  /**
+   * True from a keystroke or a code switch until any other edit, or until a pause with no field
+   * active. See `ResultSection`.
+   */
+  isDeferring: boolean;
   activateField(fieldId: FieldId | null): void;
   enterText(fieldId: FieldId, text: string): void;
   pressKey(key: KeyAction, format: LengthFormat): void;
@@ -43,6 +48,7 @@ export interface EditorSlice {
   resetField(fieldId: LengthFieldId): void;
   /** `description` names the edit when it is undone. */
   applyEdit(description: string, edit: ProjectEdit): void;
+  switchCode(codeId: CodeId): void;
   switchUnits(units: Units): void;
   /** Returns the description of what was undone. */
   undoEdit(): string;
@@ -58,38 +64,49 @@ export function createEditorStore(
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<EditorSlice>((set, get) => {
-    function setSession(session: EditSession, isTyping = false) {
+    function setSession(session: EditSession, isDeferring = false) {
       const previous = get();
-      if (session === previous.session && isTyping === previous.isTyping) return;
+      if (session === previous.session && isDeferring === previous.isDeferring) return;
       const hasProjectChanged = session.displayedProject !== previous.session.displayedProject;
       const stair = hasProjectChanged
         ? calculateProjectStair(session.displayedProject)
         : previous.stair;
-      set({ session, stair, isTyping });
+      set({ session, stair, isDeferring });
       onChange(session);
     }
 
-    function setTypedSession(session: EditSession) {
+    function setSessionAndDefer(session: EditSession) {
       setSession(session, session.activeFieldId === get().session.activeFieldId);
       clearTimeout(pauseTimer);
-      pauseTimer = setTimeout(() => setSession(showFailure(get().session)), TYPING_PAUSE_MS);
+      pauseTimer = setTimeout(handlePause, TYPING_PAUSE_MS);
+    }
+
+    function handlePause() {
+      const { session, isDeferring } = get();
+      setSession(showFailure(session), isDeferring && session.activeFieldId !== null);
     }
 
     return {
       session: startSession(project),
       stair: calculateProjectStair(project),
-      isTyping: false,
+      isDeferring: false,
 
       activateField: (fieldId) => setSession(activateField(get().session, fieldId)),
-      enterText: (fieldId, text) => setTypedSession(enterText(get().session, fieldId, text)),
-      pressKey: (key, format) => setTypedSession(pressKey(get().session, key, format)),
+      enterText: (fieldId, text) => setSessionAndDefer(enterText(get().session, fieldId, text)),
+      pressKey: (key, format) => setSessionAndDefer(pressKey(get().session, key, format)),
       followInputSelection: (fieldId) =>
-        setSession(followInputSelection(get().session, fieldId), get().isTyping),
+        setSession(followInputSelection(get().session, fieldId), get().isDeferring),
       reportSelection: (fieldId, selection) =>
-        setSession(reportSelection(get().session, fieldId, selection), get().isTyping),
+        setSession(reportSelection(get().session, fieldId, selection), get().isDeferring),
       cancelField: () => setSession(cancelField(get().session)),
       resetField: (fieldId) => setSession(resetField(get().session, fieldId)),
       applyEdit: (description, edit) => setSession(applyEdit(get().session, description, edit)),
+      switchCode(codeId) {
+        const description = `Switch to ${BUILDING_CODES[codeId].shortName}`;
+        setSessionAndDefer(
+          applyEdit(get().session, description, (current) => applyCodeChange(current, codeId)),
+        );
+      },
       switchUnits: (units) => setSession(switchUnits(get().session, units)),
 
       undoEdit() {

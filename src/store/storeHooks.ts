@@ -36,7 +36,7 @@ export function useEditorStore(): EditorStore {
 }
 
 /** The actions never change, so reading them subscribes to nothing. */
-export function useEditorActions(): Omit<EditorSlice, 'session' | 'stair' | 'isTyping'> {
+export function useEditorActions(): Omit<EditorSlice, 'session' | 'stair' | 'isDeferring'> {
   return useEditorStore().getInitialState();
 }
 

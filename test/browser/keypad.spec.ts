@@ -104,8 +104,9 @@ test.describe('a result behind the keypad', () => {
     await expect(getCheckRow(page, 'Flight height')).toContainText('30"');
   });
 
-  test('is current after a pause', async ({ page }) => {
-    await page.clock.runFor(1000);
+  test('is current as soon as the form starts to scroll', async ({ page }) => {
+    await getField(page, 'Going').hover();
+    await page.mouse.wheel(0, 10);
     await expect(getCheckRow(page, 'Flight height')).toContainText('30"');
   });
 
@@ -113,4 +114,25 @@ test.describe('a result behind the keypad', () => {
     await tapKeys(page, 'Done');
     await expect(getCheckRow(page, 'Flight height')).toContainText('30"');
   });
+});
+
+test('a check that waits after a code switch is current once it is scrolled into view', async ({
+  page,
+  openTestProject,
+}) => {
+  await page.clock.install();
+  await openTestProject();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await tapButton(page, 'IBC');
+  await page.getByText('Flight height').evaluate((element) => element.scrollIntoView());
+  await expect(getCheckRow(page, 'Flight height')).toContainText('max 144"');
+});
+
+test('a check that waits after a code switch is current after a pause', async ({
+  page,
+  openTestProject,
+}) => {
+  await openTestProject();
+  await tapButton(page, 'IBC');
+  await expect(getCheckRow(page, 'Flight height')).toContainText('max 144"');
 });

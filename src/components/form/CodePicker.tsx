@@ -1,19 +1,16 @@
-import { applyCodeChange } from '@/domain/project/projectEdits';
 import { useEditor, useEditorActions } from '@/store/storeHooks';
 import { CODE_OPTIONS } from '../shared/codeOptions';
 import { SegmentedPicker } from '../ui/SegmentedPicker';
 
 export function CodePicker() {
   const codeId = useEditor((state) => state.session.project.codeId);
-  const { applyEdit } = useEditorActions();
+  const { switchCode } = useEditorActions();
   return (
     <SegmentedPicker
       accessibilityLabel="Building code"
       options={CODE_OPTIONS}
       value={codeId}
-      onChange={(value, label) =>
-        applyEdit(`Switch to ${label}`, (project) => applyCodeChange(project, value))
-      }
+      onChange={switchCode}
     />
   );
 }

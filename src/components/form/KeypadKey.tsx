@@ -1,10 +1,9 @@
-import type { GestureResponderEvent } from 'react-native';
+import { Pressable, type GestureResponderEvent } from 'react-native';
 import type { KeyAction } from '@/domain/input/pressKey';
 import { createStyleHook, FIGURE_SIZES, RADII } from '@/lib/theme';
 import { AppText } from '../ui/AppText';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 import type { KeyDefinition } from './keypadLayouts';
 
 interface KeypadKeyProps {
@@ -18,18 +17,24 @@ const MAX_FONT_SCALE = 1.25;
 
 const KEY_INSET = 3;
 
+/** Like a key of the system keyboard, it shows a press at once, with no animation. */
 export function KeypadKey({ definition, minHeight, onPress }: KeypadKeyProps) {
   const styles = useStyles();
   const { label, action, appearance, columnSpan = 1 } = definition;
   return (
-    <Touchable
+    <Pressable
+      role="button"
       accessibilityLabel={label}
-      isRepeatable
       onPress={(event) => onPress(action, event)}
-      style={[styles.key, styles[appearance], { flex: columnSpan, minHeight }]}
+      style={({ pressed }) => [
+        styles.key,
+        styles[appearance],
+        { flex: columnSpan, minHeight },
+        pressed && styles.pressed,
+      ]}
     >
       <KeyLabel {...definition} />
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -66,6 +71,7 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: KEY_INSET,
     borderColor: palette.keypad,
   },
+  pressed: { opacity: 0.5 },
   digit: { backgroundColor: palette.digitKey },
   symbol: { backgroundColor: palette.field },
   word: { backgroundColor: palette.field },

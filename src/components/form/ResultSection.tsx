@@ -6,8 +6,8 @@ import { EditorContext, useEditorStore } from '@/store/storeHooks';
 import { useFormViewport } from './FormScrollView';
 
 /**
- * Results inside a form. They dim while a field is invalid. While the user types, a section that
- * is off screen waits, hidden, until it is scrolled into view or the typing pauses.
+ * Results inside a form. They dim while a field is invalid. While the editor `isDeferring`, a
+ * section that is off screen waits, hidden, until the form is scrolled or its layout shows it.
  */
 export function ResultSection({
   children,
@@ -31,8 +31,8 @@ export function ResultSection({
       setIsWaiting(false);
     }
     const unwatch = viewport.watchView(view, updateSection);
-    const unsubscribe = editor.subscribe(({ isTyping }) =>
-      isTyping && !viewport.isViewVisible(view) ? setIsWaiting(true) : updateSection(),
+    const unsubscribe = editor.subscribe(({ isDeferring }) =>
+      isDeferring && !viewport.isViewVisible(view) ? setIsWaiting(true) : updateSection(),
     );
     return () => {
       unwatch();
@@ -58,5 +58,5 @@ export const resultStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  waiting: { opacity: 0, pointerEvents: 'none' },
+  waiting: { opacity: 0 },
 });

@@ -27,7 +27,8 @@ export function createFormViewport() {
   function scrollTo(y: number) {
     if (y === offset) return;
     scrollView?.scrollTo({ y, animated: false });
-    handleScroll(y);
+    offset = y;
+    watchedViews.forEach(({ onVisible }, view) => isViewVisible(view) && onVisible());
   }
 
   /** Scrolls the least distance that shows the tracked view. If it is too tall, its top is shown. */
@@ -59,7 +60,7 @@ export function createFormViewport() {
       measureExtent(view, ({ top }) => scrollTo(Math.max(0, top - REVEAL_MARGIN)));
   }
 
-  /** Calls `onVisible` whenever `view` is on screen after a scroll or a layout change. */
+  /** Calls `onVisible` whenever `view` is on screen after a layout change, or may be scrolled to. */
   function watchView(view: View, onVisible: () => void): () => void {
     watchedViews.set(view, { extent: null, onVisible });
     return () => watchedViews.delete(view);
@@ -75,9 +76,11 @@ export function createFormViewport() {
     );
   }
 
+  /** A fling outruns a render, so a scroll by the user notifies every view before it is shown. */
   function handleScroll(newOffset: number) {
+    if (newOffset === offset) return;
     offset = newOffset;
-    watchedViews.forEach(({ onVisible }, view) => isViewVisible(view) && onVisible());
+    watchedViews.forEach(({ onVisible }) => onVisible());
   }
 
   function handleLayout(newVisibleHeight = visibleHeight) {
