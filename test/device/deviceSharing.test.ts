@@ -48,7 +48,7 @@ test('a picked file gives its size and its text', async () => {
 test('the picker offers files of any type', async () => {
   const pickFile = mockPickedFile(null);
   await deviceSharing.pickFile();
-  expect(pickFile).toHaveBeenLastCalledWith({ mimeTypes: '*/*' });
+  expect(pickFile).toHaveBeenLastCalledWith({ mimeTypes: ['*/*'] });
 });
 
 test('a cancelled picker gives null', async () => {

@@ -16,8 +16,9 @@ export const deviceSharing: SharingService = {
   },
 
   // Any type is offered, because mail apps and editors rename a backup and change its type.
+  // Both native modules declare `mimeTypes` as a list, although the library's types allow a string.
   async pickFile() {
-    const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
     return file && { sizeBytes: file.size, readText: () => file.text() };
   },
 };
