@@ -2,12 +2,22 @@ import { DARK_PALETTE, LIGHT_PALETTE, SAW_PALETTE } from '@/lib/palettes';
 
 /** Each text colour, with every background that it is used on. */
 const BACKGROUNDS_BY_TEXT = {
-  text: ['canvas', 'surface', 'recessed', 'field', 'keypad', 'digitKey', 'failFill', 'warningFill'],
+  text: [
+    'canvas',
+    'surface',
+    'recessed',
+    'field',
+    'keypad',
+    'digitKey',
+    'passFill',
+    'failFill',
+    'warningFill',
+  ],
   mutedText: ['canvas', 'surface', 'recessed', 'field', 'keypad'],
   accent: ['canvas', 'surface', 'field', 'keypad', 'failFill', 'warningFill'],
-  pass: ['surface', 'passFill'],
+  pass: ['canvas', 'surface', 'passFill'],
   fail: ['canvas', 'surface', 'failFill'],
-  warning: ['canvas', 'warningFill'],
+  warning: ['canvas', 'surface', 'warningFill'],
   onAccent: ['accent'],
   onCapsule: ['capsule'],
   onDestructive: ['destructive'],

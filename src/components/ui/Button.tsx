@@ -29,7 +29,7 @@ export function Button({ label, variant, icon, style, ...props }: ButtonProps) {
       {...props}
       style={[styles.button, styles[variant], style]}
     >
-      {icon && <Icon name={icon} size={variant === 'onPanel' ? 16 : 20} color={color} />}
+      {icon && <Icon name={icon} size={20} color={color} />}
       <Prose
         variant={variant === 'onPanel' ? 'detailBold' : 'rowTitle'}
         color={color}
@@ -61,5 +61,5 @@ const useStyles = createStyleHook((palette) => ({
   },
   tonal: { backgroundColor: palette.field },
   plain: {},
-  onPanel: { gap: 2, paddingHorizontal: 4, backgroundColor: palette.panelRaised },
+  onPanel: { paddingHorizontal: 4, backgroundColor: palette.panelRaised },
 }));

@@ -92,7 +92,7 @@ export function listCutPartRows(stair: Stair, format: LengthFormat): CutPartRow[
     if (kind === 'riserBoard' && count < stair.riserCount)
       details.push('The header itself is the top riser');
     if (count > 0)
-      rows.push({ helpKey, count, label: pluralize(kind, count), detail: details.join('\n') });
+      rows.push({ helpKey, count, label: formatPartName(kind, count), detail: details.join('\n') });
   }
   return rows;
 }
@@ -138,7 +138,7 @@ function getStringerRow(stair: Stair, format: LengthFormat): CutPartRow {
   return {
     helpKey: 'stringers',
     count: stringerCount,
-    label: pluralize('stringer', stringerCount),
+    label: formatPartName('stringer', stringerCount),
     detail,
   };
 }
@@ -195,6 +195,6 @@ function describeSection(
   return nominalName ?? (thickness ? `${thickness} × ${width}` : `${width} wide`);
 }
 
-function pluralize(kind: PartKind | 'stringer', count: number): string {
+function formatPartName(kind: PartKind | 'stringer', count: number): string {
   return count === 1 ? PART_NOUNS[kind] : `${PART_NOUNS[kind]}s`;
 }

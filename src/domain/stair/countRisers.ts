@@ -31,7 +31,7 @@ export function isRiserLegal(riserMm: number, code: BuildingCode): boolean {
 }
 
 /** True when neither the riser nor the riser-count check fails. */
-export function isRiserCountLegal(totalRiseMm: number, count: number, code: BuildingCode): boolean {
+function isRiserCountLegal(totalRiseMm: number, count: number, code: BuildingCode): boolean {
   const countCheck = runCheck('flightRiserCount', count, code.limits.flightRiserCount);
   return isRiserLegal(totalRiseMm / count, code) && countCheck.status !== 'fail';
 }

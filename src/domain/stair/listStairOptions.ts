@@ -16,7 +16,7 @@ export const RISER_RANGE_MM = { minMm: 100, maxMm: 300 };
 export const GOING_RANGE_MM = { minMm: 150, maxMm: 450 };
 
 /** The rules that the going alone can make pass. */
-export const GOING_RULES: CheckRule[] = ['going', 'twoRPlusT', 'pitch'];
+const GOING_RULES: CheckRule[] = ['going', 'twoRPlusT', 'pitch'];
 const RISER_RULES: CheckRule[] = ['riser', 'flightRiserCount'];
 const NOSING_RULES: CheckRule[] = ['nosing', 'topNosing'];
 

@@ -25,6 +25,9 @@ interface SawGuideProps {
   header: ReactNode;
 }
 
+/** From this height, the text has the same space at every step, so that the figures stay still. */
+const MIN_HEIGHT_FOR_FIXED_TEXT = 700;
+
 /** The figures, the measurement and the buttons keep their size. The drawing and text give way. */
 export function SawGuide({ stair, format, size, header }: SawGuideProps) {
   const styles = useStyles();
@@ -118,9 +121,6 @@ export function SawGuide({ stair, format, size, header }: SawGuideProps) {
   );
 }
 
-/** From this height, the text has the same space at every step, so that the figures stay still. */
-const MIN_HEIGHT_FOR_FIXED_TEXT = 700;
-
 function StepButton({
   label,
   isDisabled,
@@ -164,10 +164,11 @@ const useStyles = createStyleHook((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 8,
+    flexWrap: 'wrap',
+    columnGap: 8,
     minHeight: 34,
   },
-  headingText: { flex: 1 },
+  headingText: { flexGrow: 1, flexBasis: 96 },
   measurement: { flexShrink: 0 },
   text: { flexGrow: 0 },
   buttons: { flexDirection: 'row', gap: 10, marginTop: 6 },

@@ -23,7 +23,7 @@ import {
   useLengthFormat,
 } from '@/store/storeHooks';
 import { CheckRowView } from '../results/CheckRowView';
-import { FixOfferView, offerStyles } from '../results/FixOfferView';
+import { FixOfferView } from '../results/FixOfferView';
 import { TreadStockPicker } from './TreadStockPicker';
 
 const RISER_STYLE_OPTIONS: PickerOption<RiserStyle>[] = [
@@ -42,7 +42,7 @@ export function MaterialsPage() {
         <View>
           <LengthFieldRow fieldId="treadBoardWidthMm" note="Empty for one piece" isOutcomeShown />
           <ResultSection>
-            <FixOfferView findOffer={findWholeBoardFix} style={offerStyles.inRow} />
+            <FixOfferView findOffer={findWholeBoardFix} />
           </ResultSection>
         </View>
         {hasBoardGap && <LengthFieldRow fieldId="treadBoardGapMm" />}
@@ -94,10 +94,7 @@ function RiserGapCheck() {
     <>
       <CheckRowView {...row} note={hasNoStrips ? 'This stair needs no strips.' : row.note} />
       {check.status === 'fail' && (
-        <FixOfferView
-          findOffer={(context) => findCheckFix(context, check)}
-          style={offerStyles.inRow}
-        />
+        <FixOfferView findOffer={(context) => findCheckFix(context, check)} />
       )}
     </>
   );

@@ -15,7 +15,7 @@ import { describeCheck } from '@/domain/report/describeCheck';
 import { useDisplayedStair, useEditorActions, useLengthFormat } from '@/store/storeHooks';
 import { ScrollTarget } from '../ScrollTarget';
 import { CheckRowView } from './CheckRowView';
-import { FixOfferView, offerStyles } from './FixOfferView';
+import { FixOfferView } from './FixOfferView';
 
 /** Each check with its fix, the way to the local limits, and the reminders. */
 export function CodeChecks() {
@@ -41,10 +41,7 @@ export function CodeChecks() {
             <ScrollTarget key={check.rule} id={check.rule}>
               <CheckRowView {...describeCheck(stair, check, format)} />
               {check.status === 'fail' && (
-                <FixOfferView
-                  findOffer={(context) => findCheckFix(context, check)}
-                  style={offerStyles.inRow}
-                />
+                <FixOfferView findOffer={(context) => findCheckFix(context, check)} />
               )}
             </ScrollTarget>
           ))}

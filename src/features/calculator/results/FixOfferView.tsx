@@ -1,7 +1,8 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Prose } from '@/components/ui/Prose';
 import type { Fix, FixContext, FixOffer } from '@/domain/fixes/fixOffer';
+import { createStyleHook } from '@/lib/theme';
 import { useServices } from '@/services/ServicesContext';
 import {
   useDisplayedStair,
@@ -14,10 +15,12 @@ import {
 interface FixOfferViewProps {
   /** Returns the offer for the displayed stair, or null if there is nothing to offer. */
   findOffer: (context: FixContext) => FixOffer | null;
-  style?: StyleProp<ViewStyle>;
+  /** True inside a notice, and false under a row of a card. */
+  isInNotice?: boolean;
 }
 
-export function FixOfferView({ findOffer, style }: FixOfferViewProps) {
+export function FixOfferView({ findOffer, isInNotice }: FixOfferViewProps) {
+  const styles = useStyles();
   const { haptics } = useServices();
   const { applyEdit } = useEditorActions();
   const project = useEditor((state) => state.session.displayedProject);
@@ -34,13 +37,14 @@ export function FixOfferView({ findOffer, style }: FixOfferViewProps) {
   }
 
   return (
-    <View style={[styles.offer, style]}>
+    <View style={isInNotice ? styles.inNotice : styles.inRow}>
       {fix && (
         <Button
           variant="tonal"
           label={fix.label}
           disabled={!isCurrent}
           onPress={() => applyFix(fix)}
+          style={isInNotice && styles.noticeButton}
         />
       )}
       {note !== null && <Prose variant="detail">{note}</Prose>}
@@ -48,11 +52,8 @@ export function FixOfferView({ findOffer, style }: FixOfferViewProps) {
   );
 }
 
-export const offerStyles = StyleSheet.create({
-  inRow: { paddingBottom: 12 },
-  inNotice: { paddingTop: 6 },
-});
-
-const styles = StyleSheet.create({
-  offer: { gap: 6 },
-});
+const useStyles = createStyleHook((palette) => ({
+  inRow: { gap: 6, paddingBottom: 12 },
+  inNotice: { gap: 6, paddingTop: 6 },
+  noticeButton: { backgroundColor: palette.surface },
+}));

@@ -24,7 +24,7 @@ import {
   useIsFieldApplicable,
   useLengthFormat,
 } from '@/store/storeHooks';
-import { FixOfferView, offerStyles } from '../results/FixOfferView';
+import { FixOfferView } from '../results/FixOfferView';
 import { ScrollTarget } from '../ScrollTarget';
 
 const TOP_MOUNT_OPTIONS: PickerOption<TopMount>[] = [
@@ -45,7 +45,7 @@ export function SitePage() {
         <View>
           <LengthFieldRow fieldId="openingLengthMm" note="Optional" isOutcomeShown />
           <ResultSection>
-            <FixOfferView findOffer={findOpeningOffer} style={offerStyles.inRow} />
+            <FixOfferView findOffer={findOpeningOffer} />
           </ResultSection>
         </View>
         <ScrollTarget id="availableRun">
@@ -55,7 +55,7 @@ export function SitePage() {
             isOutcomeShown
           />
           <ResultSection>
-            <FixOfferView findOffer={findRunOffer} style={offerStyles.inRow} />
+            <FixOfferView findOffer={findRunOffer} />
           </ResultSection>
         </ScrollTarget>
         <LengthFieldRow fieldId="headroomMm" note="Optional" />
@@ -120,7 +120,7 @@ function LandingFigures() {
       </Section>
       {headerContact && (
         <Notice {...headerContact}>
-          <FixOfferView findOffer={findFlushTopFix} style={offerStyles.inNotice} />
+          <FixOfferView findOffer={findFlushTopFix} isInNotice />
         </Notice>
       )}
     </>

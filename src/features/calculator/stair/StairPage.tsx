@@ -16,7 +16,7 @@ import { useAnnouncement } from '@/lib/useAnnouncement';
 import { useDisplayedStair, useEditor, useLengthFormat } from '@/store/storeHooks';
 import { CodeChecks } from '../results/CodeChecks';
 import { CutSheet } from '../results/CutSheet';
-import { FixOfferView, offerStyles } from '../results/FixOfferView';
+import { FixOfferView } from '../results/FixOfferView';
 import { RiserOptions } from '../results/RiserOptions';
 import { PrimaryFields } from './PrimaryFields';
 
@@ -71,7 +71,7 @@ function StairWarnings() {
           title="It doesn't fit"
           text={`The stair is ${shortfall} longer than the available run.`}
         >
-          <FixOfferView findOffer={findSiteFix} style={offerStyles.inNotice} />
+          <FixOfferView findOffer={findSiteFix} isInNotice />
         </Notice>
       )}
       <NoticeList
