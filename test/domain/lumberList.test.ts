@@ -120,3 +120,8 @@ test('a metric list has no feet or inches', () => {
     }),
   );
 });
+
+test('an open gap of exactly the limit gets a filler strip', () => {
+  const stair = { totalRiseMm: convertInches(50), riserCount: 10, riserStyle: 'fillerStrips' };
+  expect(createTestStair(stair).fillerStripHeightMm).toBeCloseTo(6.35, 6);
+});

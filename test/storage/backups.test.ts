@@ -141,6 +141,14 @@ describe('beside existing projects, a restore', () => {
     expect(app.listNames()).toEqual(['Deck', 'Deck copy', 'Loft']);
   });
 
+  test('writes nothing when its copy was added before', async () => {
+    const { store, app } = await launchWithTwoProjects();
+    await restoreText(app, CHANGED_BACKUP);
+    const writtenKeys = [...store.writtenKeys];
+    await restoreText(app, CHANGED_BACKUP);
+    expect(store.writtenKeys).toEqual(writtenKeys);
+  });
+
   test('does not overwrite an unreadable record', async () => {
     const { store, app } = await launchWithTwoProjects();
     store.entries.set(DECK_KEY, '{');
