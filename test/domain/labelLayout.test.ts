@@ -11,7 +11,7 @@ import {
   stairArbitrary,
   stringerStairArbitrary,
 } from '../support/arbitraries';
-import { createTestStair, DECK_STAIR, IMPERIAL } from '../support/fixtures';
+import { createTestStair, DECK_STAIR, IMPERIAL, TIGHT_BASEMENT } from '../support/fixtures';
 import { areConvexPolygonsDisjoint, getCorners, isPolylineCrossing } from '../support/polygons';
 
 const PHONE_FRAME = { width: 356, height: 248 };
@@ -92,7 +92,7 @@ describe.each([...PAGE_VIEWS, 'print'])('on the %s view', (view) => {
     fc.assert(
       fc.property(arbitrary, formatArbitrary, frameArbitrary, (stair, format, frame) => {
         const chip = view === 'print' ? undefined : STATUS_CHIP;
-        const printFrame = { width: 720, height: Math.max(250, frame.height) };
+        const printFrame = { width: 840, height: Math.max(272, frame.height) };
         expect(
           listFaults(
             createElevationDrawing(stair, format, chip ? frame : printFrame, view, chip),
@@ -198,12 +198,17 @@ test.each([
   [2667, true],
   [500, false],
 ])('at a rise of %d mm, the printed view has a handrail height: %s', (totalRiseMm, hasHandrail) => {
-  const texts = listLabelTexts({ totalRiseMm }, 'print', { width: 720, height: 300 });
+  const texts = listLabelTexts({ totalRiseMm }, 'print', { width: 840, height: 300 });
   expect(texts.includes('Handrail 34" to 38"')).toBe(hasHandrail);
 });
 
+test('the printed view of a tight basement has the opening', () => {
+  const stair = { ...TIGHT_BASEMENT, riserCount: 13, goingMm: 230.1875 };
+  expect(listLabelTexts(stair, 'print', { width: 840, height: 330 })).toContain('Opening 108"');
+});
+
 test('the printed view has the nosing', () => {
-  expect(listLabelTexts({}, 'print', { width: 720, height: 250 })).toContain('Nosing 1"');
+  expect(listLabelTexts({}, 'print', { width: 840, height: 272 })).toContain('Nosing 1"');
 });
 
 test('only the failing dimensions are marked', () => {

@@ -86,10 +86,10 @@ function listDimensions(
   if (!site) return listStairDimensions(context);
   if (view === 'site') return listSiteDimensions(context, site, siteRows, 1);
   return [
+    ...listSiteDimensions(context, site, siteRows, 2),
     ...listStairDimensions(context, BACKING_COLUMN_WIDTH),
     getNosingDimension(context, 1),
     ...listHandrailDimensions(context),
-    ...listSiteDimensions(context, site, siteRows, 2),
   ];
 }
 
