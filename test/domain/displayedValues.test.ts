@@ -135,3 +135,16 @@ test('a deck stair lands where its pad must go', () => {
   );
   expect(rows.map((row) => row.value)).toEqual(['61 5/16"', '73 1/2"', '109 1/2"']);
 });
+
+test('the far edge of the landing is rounded up, like its depth', () => {
+  const stair = createTestStair({
+    codeId: 'UKPartK',
+    totalRiseMm: 2600,
+    goingMm: 250,
+    nosingMm: 25,
+  });
+  expect(getCutRow(stair, 'landingEnd', METRIC)).toMatchObject({
+    value: '3959 mm',
+    detail: '915 mm deep',
+  });
+});

@@ -4,7 +4,6 @@ import {
   formatAngle,
   formatCount,
   formatFeetAndInches,
-  formatLength,
   formatMaximum,
   formatMinimum,
 } from '../length/formatLength';
@@ -112,7 +111,7 @@ function formatRowText(stair: Stair, key: RowKey, format: LengthFormat): RowText
       return [toText(stair.footprintLengthMm)];
     case 'landingEnd':
       return [
-        formatLength(stair.footprintLengthMm + stair.landingDepthMm, format),
+        formatMinimum(stair.footprintLengthMm + stair.landingDepthMm, format),
         `${formatInput(stair.landingDepthMm, format, 'up')} deep`,
       ];
     default:
