@@ -17,7 +17,8 @@ interface ToastMessage {
 
 const TOAST_TYPE = 'message';
 const TOAST_DURATION_MS = 3000;
-const BOTTOM_BAR_CLEARANCE = 88;
+/** The tallest bottom area is the tab bar with New project above it. */
+const BOTTOM_BAR_CLEARANCE = 132;
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
