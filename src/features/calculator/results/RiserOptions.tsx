@@ -113,7 +113,7 @@ function OptionCardView(props: OptionCardViewProps) {
     onSelect,
   } = props;
   // A neighbour that would not work is no problem of this stair, so it stays quiet.
-  const isMuted = !isCurrent && !option.isValid;
+  const isMuted = !isCurrent && (!option.isValid || verdictKind === 'failure');
   const { icon, color } = isMuted ? MUTED_APPEARANCE : STATUS_APPEARANCES[verdictKind];
   const hasTreads = going !== NO_VALUE;
   const step = hasTreads ? `${riser} × ${going}` : riser;

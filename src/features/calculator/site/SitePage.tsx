@@ -133,9 +133,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 10,
+    gap: 10,
     paddingTop: 12,
-    paddingBottom: 2,
+    paddingBottom: 10,
     paddingHorizontal: SPACING.margin - 1,
   },
 });
